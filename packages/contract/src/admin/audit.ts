@@ -1,0 +1,3 @@
+export const auditErrors = {} as const;
+
+export const auditApi = {};

@@ -1,0 +1,3 @@
+export const adminCatalogErrors = {} as const;
+
+export const adminCatalogApi = {};

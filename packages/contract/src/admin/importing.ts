@@ -1,0 +1,3 @@
+export const importingErrors = {} as const;
+
+export const importingApi = {};

@@ -1,0 +1,3 @@
+export const inventoryErrors = {} as const;
+
+export const inventoryApi = {};

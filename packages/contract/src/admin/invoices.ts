@@ -1,0 +1,3 @@
+export const adminInvoicesErrors = {} as const;
+
+export const adminInvoicesApi = {};

@@ -1,0 +1,3 @@
+export const counterErrors = {} as const;
+
+export const counterApi = {};

@@ -1,0 +1,3 @@
+export const outboxErrors = {} as const;
+
+export const outboxApi = {};

@@ -1,0 +1,3 @@
+export const refundsErrors = {} as const;
+
+export const refundsApi = {};

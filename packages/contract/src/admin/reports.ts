@@ -1,0 +1,3 @@
+export const reportsErrors = {} as const;
+
+export const reportsApi = {};

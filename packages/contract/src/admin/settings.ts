@@ -1,0 +1,3 @@
+export const settingsErrors = {} as const;
+
+export const settingsApi = {};

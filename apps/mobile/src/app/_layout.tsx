@@ -1,0 +1,3 @@
+export { Root as default } from '@/shell/root';
+
+export const unstable_settings = { anchor: '(tabs)' };

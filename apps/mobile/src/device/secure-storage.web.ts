@@ -1,0 +1,6 @@
+// A browser has no keychain; storage that only this origin can read is the closest thing.
+export const secureStorage = {
+  read: async (key: string) => localStorage.getItem(key),
+  write: async (key: string, value: string) => localStorage.setItem(key, value),
+  remove: async (key: string) => localStorage.removeItem(key),
+};

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'es' }] }));
+
+const mockKeychain = new Map();
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setItemAsync: jest.fn(async (key, value) => void mockKeychain.set(key, value)),
+  deleteItemAsync: jest.fn(async (key) => void mockKeychain.delete(key)),
+}));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  mockKeychain.clear();
+  await AsyncStorage.clear();
+});

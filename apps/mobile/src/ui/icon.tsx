@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { type IconName, icons } from './icons';
+import { useColors } from './theme';
+
+type Props = { name: IconName; size?: number; color?: string };
+
+export function Icon({ name, size = 24, color }: Props) {
+  const colors = useColors();
+  const Glyph = icons[name];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color ?? colors.onSurfaceVariant} strokeWidth={size > 32 ? 1.5 : 2} />
+    </View>
+  );
+}
+
+const isIconName = (name: string): name is IconName => name in icons;
+
+/** Draws the icons that Paper's own components ask for by name. */
+export function paperIcon({ name, size, color }: { name: string; size: number; color?: string }) {
+  return isIconName(name) ? <Icon name={name} size={size} color={color} /> : null;
+}

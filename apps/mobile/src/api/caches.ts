@@ -20,7 +20,7 @@ export const publicCache = createApi({ ...policy, reducerPath: 'publicCache' });
 export const privateCache = createApi({
   ...policy,
   reducerPath: 'privateCache',
-  tagTypes: ['Address', 'Card', 'JobList', 'Me', 'Order', 'TaxProfile'],
+  tagTypes: ['Address', 'Card', 'JobList', 'Me', 'Order', 'TaxProfile', 'UsualProducts'],
 });
 
 /** A request's outcome in the form that `queryFn` returns. */

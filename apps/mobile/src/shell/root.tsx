@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { z } from 'zod';
+import { keepAppForOffline } from '@/device/offline-app';
 import { CustomerEffects } from '@/features/account/customer-effects';
 import { i18n } from '@/i18n';
 import { useAppSelector } from '@/state/hooks';
@@ -14,6 +15,7 @@ import { displayFont } from '@/ui/theme';
 import { Providers } from './providers';
 import { UpdateScreen } from './update-screen';
 
+keepAppForOffline();
 void SplashScreen.preventAutoHideAsync();
 // Off by default on the web, where tabs behind the current one would stay reachable by keyboard.
 enableScreens();

@@ -25,7 +25,7 @@ export function AppTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs.map(({ group }) => (
-        <Tabs.Screen key={group} name={group} />
+        <Tabs.Screen key={group} name={group} options={{ popToTopOnBlur: group === '(cart)' }} />
       ))}
     </Tabs>
   );

@@ -43,6 +43,7 @@ export async function restoreState(): Promise<State> {
   const blank = reducer(undefined, { type: 'restore' });
   const isSameCustomer = saved?.user && cached?.userId === saved.user.id;
   return {
+    ...blank,
     session: { ...blank.session, user: saved?.user ?? null },
     cart: saved?.cart.filter((line) => line !== null) ?? [],
     preferences: saved?.preferences ?? blank.preferences,

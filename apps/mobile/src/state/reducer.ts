@@ -4,12 +4,14 @@ import { cartSlice } from './cart';
 import { preferencesSlice } from './preferences';
 import { privateValuesSlice } from './private-values';
 import { sessionSlice } from './session';
+import { visitSlice } from './visit';
 
 export const reducer = combineSlices(
   sessionSlice,
   cartSlice,
   preferencesSlice,
   privateValuesSlice,
+  visitSlice,
   publicCache,
   privateCache,
 );

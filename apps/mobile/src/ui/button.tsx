@@ -14,6 +14,8 @@ export type ButtonProps = {
   kind?: Kind;
   icon?: IconName;
   cents?: number;
+  /** Puts the amount under the label, for a button that shares its row. */
+  stacked?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** For screen readers, where the label alone does not say what it acts on. */
@@ -47,6 +49,7 @@ export function Button({
   kind = 'primary',
   icon,
   cents,
+  stacked,
   busy,
   disabled,
   spokenLabel,
@@ -61,9 +64,9 @@ export function Button({
       borderless
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, kind === 'text' && styles.bare, box, style]}
+      style={[styles.button, (kind === 'text' || stacked) && styles.bare, stacked && styles.low, box, style]}
     >
-      <View style={styles.content}>
+      <View style={stacked ? styles.stack : styles.content}>
         {busy ? (
           <ActivityIndicator aria-hidden size={20} color={color} />
         ) : (
@@ -71,7 +74,7 @@ export function Button({
         )}
         <Text
           variant="labelLarge"
-          style={[styles.label, cents !== undefined && styles.beforeAmount, { color }]}
+          style={[styles.label, cents !== undefined && !stacked && styles.beforeAmount, { color }]}
         >
           {label}
         </Text>
@@ -116,6 +119,8 @@ const styles = StyleSheet.create({
   },
   bare: { paddingHorizontal: space.sm },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  low: { paddingVertical: 3 },
+  stack: { alignItems: 'center' },
   label: { flexShrink: 1, textAlign: 'center' },
   beforeAmount: { flexGrow: 1, textAlign: 'left', fontSize: 16 },
   square: {

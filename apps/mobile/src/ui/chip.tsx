@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { layout } from './layout';
+import { Picture } from './picture';
 import { Text } from './text';
-import { minTarget, space, useColors } from './theme';
+import { minTarget, radius, space, useColors } from './theme';
 import { Touchable } from './touchable';
 
 type Props = {
@@ -12,12 +13,21 @@ type Props = {
   onPress: () => void;
   icon?: IconName;
   trailingIcon?: IconName;
+  pictureUrl?: string;
   selected?: boolean;
   role?: 'button' | 'link' | 'checkbox' | 'radio';
 };
 
 /** Drawn 36 high inside a full-size target. */
-export function Chip({ label, onPress, icon, trailingIcon, selected = false, role = 'button' }: Props) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  pictureUrl,
+  selected = false,
+  role = 'button',
+}: Props) {
   const colors = useColors();
   const color = selected ? colors.onPrimaryContainer : colors.onSurface;
   const paint = selected
@@ -32,7 +42,8 @@ export function Chip({ label, onPress, icon, trailingIcon, selected = false, rol
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, paint]}>
+      <View style={[styles.chip, paint, pictureUrl !== undefined && styles.pictured]}>
+        {pictureUrl !== undefined && <Picture url={pictureUrl} size={36} />}
         {leading && <Icon name={leading} size={18} color={color} />}
         <Text variant="titleSmall" style={[layout.shrink, { color }]}>
           {label}
@@ -68,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: 18,
     borderWidth: 1,
   },
+  pictured: { padding: space.xs, paddingLeft: space.xs, gap: space.sm, borderRadius: radius.md + 3 },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg },
 });

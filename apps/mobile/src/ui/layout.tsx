@@ -18,7 +18,7 @@ export function Column({ gap = 'md', style, ...rest }: Props) {
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
   const { surface, outlineVariant } = useColors();
   const paint = { backgroundColor: surface, borderColor: outlineVariant };
-  return <View style={[layout.card, !flush && layout.padded, paint, style]} {...rest} />;
+  return <View style={[layout.card, !flush && layout.inset, paint, style]} {...rest} />;
 }
 
 export function Section({
@@ -52,5 +52,5 @@ export const layout = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   readable: { width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
   card: { borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
-  padded: { padding: space.lg, gap: space.md },
+  inset: { padding: space.lg, gap: space.md },
 });

@@ -17,7 +17,7 @@ export function Picture({ url, size, label = '', placeholderUrl, style }: Props)
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: useColors().picture }, style]}>
       <Image
-        source={absoluteUrl(url)}
+        source={url ? absoluteUrl(url) : null}
         placeholder={placeholderUrl && absoluteUrl(placeholderUrl)}
         placeholderContentFit="contain"
         recyclingKey={url}

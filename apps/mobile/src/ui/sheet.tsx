@@ -21,11 +21,13 @@ type Props = {
   footer?: ReactNode;
   /** For rows, which bring their own padding. */
   flush?: boolean;
+  /** Keeps its height while its content changes, as under a search box. */
+  tall?: boolean;
   children: ReactNode;
 };
 
 /** Open while mounted: a bottom sheet on a phone, a dialog on a wide screen. Back and Escape close it. */
-export function Sheet({ title, onClose, footer, flush, children }: Props) {
+export function Sheet({ title, onClose, footer, flush, tall, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -51,6 +53,7 @@ export function Sheet({ title, onClose, footer, flush, children }: Props) {
           style={[
             styles.sheet,
             wide && styles.dialog,
+            tall && styles.tall,
             { backgroundColor: colors.surface, paddingBottom: insets.bottom },
           ]}
         >
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
   },
   dialog: { maxWidth: 520, borderRadius: radius.lg, marginBottom: space.xl },
+  tall: { height: 720 },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg, gap: space.md },
   rows: { paddingBottom: space.md },

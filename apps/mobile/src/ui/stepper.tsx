@@ -12,11 +12,9 @@ type Props = {
   value: number;
   max: number;
   onChange: (qty: number) => void;
-  /** Offered in place of "fewer" at 1. */
-  onRemove?: () => void;
 };
 
-export function Stepper({ name, value, max, onChange, onRemove }: Props) {
+export function Stepper({ name, value, max, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -29,16 +27,12 @@ export function Stepper({ name, value, max, onChange, onRemove }: Props) {
   };
   return (
     <View style={[layout.row, styles.frame, { borderColor: focused ? colors.primary : colors.outline }]}>
-      {value <= 1 && onRemove ? (
-        <IconButton icon="trash" label={t('ui.remove', { name })} onPress={onRemove} />
-      ) : (
-        <IconButton
-          icon="minus"
-          label={t('ui.fewer', { name })}
-          disabled={value <= 1}
-          onPress={() => choose(value - 1)}
-        />
-      )}
+      <IconButton
+        icon="minus"
+        label={t('ui.fewer', { name })}
+        disabled={value <= 1}
+        onPress={() => choose(value - 1)}
+      />
       <BareInput
         aria-label={t('ui.qty', { name })}
         inputMode="numeric"

@@ -1,5 +1,5 @@
 import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, useTheme } from 'react-native-paper';
 
 export const defaultColour = '#C2410C';
 export const displayFont = 'BarlowSemiCondensed_700Bold';
@@ -42,13 +42,12 @@ export function themeFor(colour: string, dark: boolean) {
   const neutral = palette(70, 3);
   const [green, amber, red] = [palette(150, 48), palette(75, 60), palette(22, 75)];
   const surface = neutral(100, 11);
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  // Importing Paper's own MD3 themes to extend them would bundle all of Paper.
   return {
-    ...base,
+    dark,
     roundness: 2,
     fonts,
     colors: {
-      ...base.colors,
       primary: brand(43, 72),
       onPrimary: brand(100, 10),
       primaryContainer: tint(94, 22),
@@ -87,6 +86,8 @@ export function themeFor(colour: string, dark: boolean) {
       onMasthead: brand(100, 96),
       /** Behind pictures, which are drawn and photographed for a light ground. */
       picture: neutral(97, 90),
+      shadow: '#000',
+      scrim: '#000',
       backdrop: 'rgba(0, 0, 0, 0.55)',
       elevation: {
         level0: 'transparent',

@@ -1,13 +1,19 @@
-import type { StockedProduct } from '@ferreteria/contract';
-import { maxCartLines } from '@ferreteria/domain';
-import { router } from 'expo-router';
+import type { ProductItem, StockedProduct } from '@ferreteria/contract';
+import { maxCartLines, maxLineQty } from '@ferreteria/domain';
+import { router, useNavigation } from 'expo-router';
 import { i18n } from '@/i18n';
 import { type Addition, productsAdded } from '@/state/cart';
-import { useAppDispatch } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { showSnackbar } from '@/ui/snackbar';
 
-export function openCart() {
-  router.navigate('/(tabs)/(cart)/cart');
+/** Shows the cart, from another tab or from a screen above it in its own. */
+export function useOpenCart() {
+  const navigation = useNavigation();
+  return () => {
+    const tabs = navigation.getParent()?.getState();
+    if (tabs?.routes[tabs.index]?.name === '(cart)') router.dismissTo('/(tabs)/(cart)/cart');
+    else router.navigate('/(tabs)/(cart)/cart');
+  };
 }
 
 /** Adds everything and answers true, or nothing, saying that the cart is full. */
@@ -37,4 +43,12 @@ export function offSale({ productId, name, imageUrl = '', unitPriceCents = 0 }: 
     availableQty: 0,
     stock: [],
   };
+}
+
+export const mostToBuy = (product: ProductItem) => Math.min(product.availableQty, maxLineQty);
+
+/** How many of a product the cart has, and how many more it can take. */
+export function useRoomInCart(product: ProductItem) {
+  const inCart = useAppSelector(({ cart }) => cart.find((line) => line.product.id === product.id)?.qty ?? 0);
+  return { inCart, room: Math.max(0, mostToBuy(product) - inCart) };
 }

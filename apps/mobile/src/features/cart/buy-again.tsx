@@ -5,7 +5,7 @@ import { request } from '@/api/request';
 import { problemText } from '@/i18n/wording';
 import { Button, type ButtonProps } from '@/ui/button';
 import { showSnackbar } from '@/ui/snackbar';
-import { offSale, openCart, useAddToCart } from './add-to-cart';
+import { offSale, useAddToCart, useOpenCart } from './add-to-cart';
 
 type Props = { order: Pick<Order, 'lines'> } & Pick<ButtonProps, 'kind' | 'style' | 'spokenLabel'>;
 
@@ -13,6 +13,7 @@ type Props = { order: Pick<Order, 'lines'> } & Pick<ButtonProps, 'kind' | 'style
 export function BuyAgainButton({ order: { lines }, ...button }: Props) {
   const { t } = useTranslation();
   const addToCart = useAddToCart();
+  const openCart = useOpenCart();
   const [busy, setBusy] = useState(false);
   const buyAgain = async () => {
     setBusy(true);

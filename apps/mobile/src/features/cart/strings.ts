@@ -1,7 +1,7 @@
 export const es = {
   title: 'Carrito',
   add: 'Agregar al carrito',
-  addShort: 'Agregar',
+
   addNamed: 'Agregar {{name}} al carrito',
   added: 'Agregado al carrito',
   view: 'Ver carrito',
@@ -29,14 +29,15 @@ export const es = {
   priceRose: 'Subió de {{from}} a {{to}}',
   priceFell: 'Bajó de {{from}} a {{to}}',
   fewerLeft: 'Pediste {{wanted}}; solo hay {{left}}',
-  soldOut: 'Ya no está disponible',
+  soldOut: 'Se agotó y no se incluye en tu compra',
+  offSale: 'Ya no está a la venta',
   each: '{{price}} / {{unit}}',
 };
 
 export const en: typeof es = {
   title: 'Cart',
   add: 'Add to cart',
-  addShort: 'Add',
+
   addNamed: 'Add {{name}} to cart',
   added: 'Added to cart',
   view: 'View cart',
@@ -64,6 +65,7 @@ export const en: typeof es = {
   priceRose: 'Up from {{from}} to {{to}}',
   priceFell: 'Down from {{from}} to {{to}}',
   fewerLeft: 'You asked for {{wanted}}; only {{left}} left',
-  soldOut: 'No longer available',
+  soldOut: 'Sold out, and left out of your order',
+  offSale: 'No longer on sale',
   each: '{{price}} / {{unit}}',
 };

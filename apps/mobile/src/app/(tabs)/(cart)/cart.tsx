@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { CartScreen as default } from '@/features/cart/cart-screen';

@@ -1,0 +1,1 @@
+export { JobListsScreen as default } from '@/features/lists/job-lists-screen';

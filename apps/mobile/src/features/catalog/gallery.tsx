@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Row } from '@/ui/layout';
+import { Picture } from '@/ui/picture';
+import { maxContentWidth, radius, space, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+type Props = { name: string; urls: string[]; thumbnailUrl: string };
+
+export function Gallery({ name, urls, thumbnailUrl }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(window.width, maxContentWidth) - 2 * space.lg);
+  const [shown, setShown] = useState(0);
+  const pager = useRef<ScrollView>(null);
+  const size = { width, height: Math.min(window.height * 0.26, 320) };
+  const several = urls.length > 1;
+  return (
+    <View
+      style={styles.gallery}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        scrollEnabled={several}
+        tabIndex={several ? 0 : undefined}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+      >
+        {urls.map((url, index) => (
+          <Picture
+            key={url}
+            url={url}
+            label={name}
+            placeholderUrl={index === 0 && url !== thumbnailUrl ? thumbnailUrl : undefined}
+            style={size}
+          />
+        ))}
+      </ScrollView>
+      {several && (
+        <Row wrap>
+          {urls.map((url, index) => (
+            <Touchable
+              key={url}
+              aria-label={t('catalog.pictureOf', { number: index + 1, total: urls.length })}
+              onPress={() => pager.current?.scrollTo({ x: index * width })}
+              style={[styles.thumbnail, { borderColor: index === shown ? colors.primary : 'transparent' }]}
+            >
+              <Picture url={url} size={48} />
+            </Touchable>
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { gap: space.sm },
+  thumbnail: { borderWidth: 2, borderRadius: radius.md + 2 },
+});

@@ -3,8 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const { APP_NAME, APP_ID, APP_COLOUR, EAS_PROJECT_ID, EAS_BUILD_PROFILE, EXPO_PUBLIC_SERVER_URL } =
   process.env;
 
-const isRelease = EAS_BUILD_PROFILE !== undefined && EAS_BUILD_PROFILE !== 'development';
-if (isRelease && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+if (EAS_BUILD_PROFILE && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
   throw new Error("EXPO_PUBLIC_SERVER_URL must be the store's https:// address in a release build.");
 }
 
@@ -22,8 +21,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: id,
     supportsTablet: true,
+    appStoreUrl: process.env.APP_STORE_URL,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'es' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'es',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: id,

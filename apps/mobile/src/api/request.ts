@@ -48,7 +48,10 @@ export async function request(target: Endpoint, parts: Parts, options: Options =
       return await send(target, parts, tokens, options);
     } catch (error) {
       if (!tokens || codeOf(error) !== 'unauthorized') throw error;
-      return await send(target, parts, await renewed(tokens), options);
+      const fresh = await renewed(tokens);
+      // Another person may have signed in meanwhile.
+      if (fresh.userId !== tokens.userId) throw error;
+      return await send(target, parts, fresh, options);
     }
   } catch (error) {
     if (codeOf(error) === 'app_too_old') announce('appTooOld');
@@ -96,8 +99,9 @@ function renewed(refused: Tokens): Promise<Tokens> {
 }
 
 async function refresh(refused: Tokens): Promise<Tokens> {
-  const { accessToken, refreshToken } = await currentTokens();
-  if (accessToken !== refused.accessToken) return { accessToken, refreshToken };
+  const current = await currentTokens();
+  if (current.accessToken !== refused.accessToken) return current;
+  const { refreshToken } = current;
   const fresh = await request(api.refresh, { body: { refreshToken } }).catch((error: unknown) => {
     // Only the server's own refusal ends a session. After a lost reply the same token works again.
     if (codeOf(error) === 'unauthorized') return null;

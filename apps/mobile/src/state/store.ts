@@ -80,7 +80,7 @@ export async function openStore({ onSaveFailed }: { onSaveFailed: () => void }) 
   const close = () => {
     stopSaving();
     stopListening();
-    if (cacheSave) flushCaches();
+    flushCaches();
     store.dispatch(publicCache.util.resetApiState());
     store.dispatch(privateCache.util.resetApiState());
   };

@@ -35,6 +35,10 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
 }
 
+export function rateOf({ rate, method }: Endpoint) {
+  return rate ?? (method === 'GET' ? 'read' : 'write');
+}
+
 type Part = 'params' | 'query' | 'headers' | 'body';
 
 /** What a client sends. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { byId, id, instant, page, pageOf } from '../fields';
+import { id, instant, page, pageOf } from '../fields';
 
 export const stuckJob = z.object({
   id,
@@ -25,6 +25,6 @@ export const jobsApi = {
     path: '/api/admin/jobs/:id/retry',
     summary: 'Try a stuck job now',
     access: 'jobs.manage',
-    params: byId,
+    params: z.object({ id: z.string().max(190) }),
   }),
 };

@@ -1,0 +1,3 @@
+import type { Http, Platform } from '../platform';
+
+export function registerCards(_http: Http, _deps: Platform) {}

@@ -1,0 +1,3 @@
+import type { Http, Platform } from '../platform';
+
+export function registerInvoices(_http: Http, _deps: Platform) {}

@@ -1,0 +1,3 @@
+import type { SchemaDb } from './schema';
+
+export async function up(_db: SchemaDb) {}

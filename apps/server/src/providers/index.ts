@@ -1,0 +1,5 @@
+import type { Platform } from '../platform';
+
+export async function configuredProviders(_platform: Platform) {
+  return { gateway: null, sms: null, mailer: null, push: null };
+}

@@ -1,0 +1,5 @@
+import type { RunningStore } from './server';
+
+export function peopleOf(_store: RunningStore) {
+  return {};
+}

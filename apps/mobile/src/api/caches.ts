@@ -24,7 +24,7 @@ export const privateCache = createApi({
 });
 
 /** A request's outcome in the form that `queryFn` returns. */
-export function settled<Data>(call: Promise<Data>): Promise<{ data: Data } | { error: Problem }> {
+export function settled<Data>(call: Promise<Data>): Promise<{ data: NoInfer<Data> } | { error: Problem }> {
   return call.then(
     (data) => ({ data }),
     (error: unknown) => ({ error: problemOf(error) }),

@@ -59,4 +59,7 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
+// Mexico groups thousands with commas, as English does and Spain's Spanish does not.
+i18next.services.formatter?.add('grouped', (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ','));
+
 export const i18n = i18next;

@@ -5,7 +5,10 @@ import { Text } from './text';
 import { minTarget, radius, space, useColors } from './theme';
 import { Touchable } from './touchable';
 
-type Message = { text: string; action?: { label: string; onPress: () => void }; until: number };
+type Message = { text: string; action?: { label: string; onPress: () => void }; shownAt: number };
+
+/** A message this fresh was raised on the way to the next screen, and follows the customer there. */
+const followsWithinMs = 600;
 
 let current: Message | null = null;
 const listeners = new Set<() => void>();
@@ -22,7 +25,7 @@ function subscribe(listener: () => void) {
 
 /** Shows a passing message on whichever screen is in front, above its pinned action. */
 export function showSnackbar(text: string, action?: Message['action']) {
-  setMessage({ text, action, until: Date.now() + (action ? 7000 : 4000) });
+  setMessage({ text, action, shownAt: Date.now() });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -31,14 +34,20 @@ export function Snackbar() {
   const message = useSyncExternalStore(subscribe, () => current);
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(() => setMessage(null), message.until - Date.now());
+    const timer = setTimeout(() => setMessage(null), message.action ? 7000 : 4000);
     return () => clearTimeout(timer);
   }, [message]);
+  useEffect(
+    () => () => {
+      if (current && Date.now() - current.shownAt > followsWithinMs) setMessage(null);
+    },
+    [],
+  );
   const action = message?.action;
   return (
     <View role="status" style={styles.dock}>
       {message && (
-        <View style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+        <View style={[styles.bar, !action && styles.passive, { backgroundColor: colors.inverseSurface }]}>
           <Text numberOfLines={3} style={[layout.fill, styles.text, { color: colors.inverseOnSurface }]}>
             {message.text}
           </Text>
@@ -78,6 +87,7 @@ const styles = StyleSheet.create({
     minHeight: minTarget,
     borderRadius: radius.md,
   },
+  passive: { pointerEvents: 'none' },
   text: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   action: { minHeight: minTarget, justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -38,8 +38,9 @@ export function themeFor(colour: string, dark: boolean) {
     return (inLight: number, inDark: number) => hexFromArgb(tones.tone(dark ? inDark : inLight));
   };
   const brand = palette(seed.hue, seed.chroma);
-  const tint = palette(seed.hue, Math.min(seed.chroma, 24));
-  const neutral = palette(70, 3);
+  // Pale tones of an orange read as pink, like an error, unless the hue leans a little further from red.
+  const tint = palette(seed.hue + 15, Math.min(seed.chroma, 24));
+  const neutral = palette(100, 2);
   const [green, amber, red] = [palette(150, 48), palette(75, 60), palette(22, 75)];
   const surface = neutral(100, 11);
   // Importing Paper's own MD3 themes to extend them would bundle all of Paper.
@@ -50,11 +51,11 @@ export function themeFor(colour: string, dark: boolean) {
     colors: {
       primary: brand(43, 72),
       onPrimary: brand(100, 10),
-      primaryContainer: tint(94, 22),
+      primaryContainer: tint(92, 22),
       onPrimaryContainer: brand(25, 90),
       secondary: neutral(25, 85),
       onSecondary: neutral(100, 10),
-      secondaryContainer: tint(94, 22),
+      secondaryContainer: tint(92, 22),
       onSecondaryContainer: brand(25, 90),
       tertiary: neutral(25, 85),
       onTertiary: neutral(100, 10),
@@ -85,7 +86,7 @@ export function themeFor(colour: string, dark: boolean) {
       masthead: brand(43, 22),
       onMasthead: brand(100, 96),
       /** Behind pictures, which are drawn and photographed for a light ground. */
-      picture: neutral(97, 90),
+      picture: neutral(96, 90),
       shadow: '#000',
       scrim: '#000',
       backdrop: 'rgba(0, 0, 0, 0.55)',

@@ -28,12 +28,10 @@ export function BranchStock({ product }: { product: Product }) {
           return (
             <View key={id} style={id === myBranchId && { backgroundColor: colors.background }}>
               <Row style={styles.row}>
-                <View style={layout.fill}>
+                <Text variant="bodySmall" tone="muted" style={layout.fill}>
                   <Text variant="titleSmall">{name}</Text>
-                  <Text variant="bodySmall" tone="muted">
-                    {id === myBranchId ? `${town} · ${t('branches.mine')}` : town}
-                  </Text>
-                </View>
+                  {` · ${id === myBranchId ? t('branches.mine') : town}`}
+                </Text>
                 {count > 0 ? (
                   <StockWords tone={tone} text={t('catalog.stock.count', { count })} />
                 ) : (
@@ -56,4 +54,4 @@ export function BranchStock({ product }: { product: Product }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingVertical: 10 } });

@@ -77,7 +77,7 @@ function ProductPage({ product, full, error, onRefresh }: Props) {
           thumbnailUrl={product.imageUrl}
         />
         <Column gap="xs">
-          <Heading level={1} selectable>
+          <Heading level={1} selectable testID="product-name">
             {product.name}
           </Heading>
           <Text tone="muted" selectable>

@@ -17,6 +17,8 @@ export type Choice = {
   product?: ProductItem;
   qty: number;
   packSize: number | null;
+  /** Found by hand and not sold by the piece, so the number asked may be of something smaller. */
+  unitUnsure: boolean;
   /** Only the closest match, and not yet looked at. */
   doubtful: boolean;
   skipped: boolean;
@@ -26,5 +28,13 @@ export type Choice = {
 export function choiceOf(line: MatchedLine, product: ProductItem | undefined = line.candidates[0]): Choice {
   const candidate = line.candidates.find(({ id }) => id === product?.id);
   const qty = Math.min(Math.max(1, candidate?.qty ?? Math.ceil(line.askedQty)), maxLineQty);
-  return { product, qty, packSize: candidate?.packSize ?? null, doubtful: line.approximate, skipped: false };
+  const unitUnsure = !candidate && !/^(pieza|pza?)\b/i.test(product?.unit ?? '');
+  return {
+    product,
+    qty,
+    unitUnsure,
+    packSize: candidate?.packSize ?? null,
+    doubtful: line.approximate,
+    skipped: false,
+  };
 }

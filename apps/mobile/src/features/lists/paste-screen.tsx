@@ -38,7 +38,12 @@ export function PasteScreen() {
     >
       <Content>
         <Text tone="muted">{t('lists.paste.intro')}</Text>
-        <Button kind="tonal" icon="clipboard" label={t('lists.paste.fromClipboard')} onPress={paste} />
+        <Button
+          kind={blank ? 'primary' : 'outlined'}
+          icon="clipboard"
+          label={t('lists.paste.fromClipboard')}
+          onPress={paste}
+        />
         <Input
           multiline
           numberOfLines={10}

@@ -20,10 +20,10 @@ type Props = {
 
 export function ReviewRow({ line, choice, myBranch, onChange, onPick }: Props) {
   const { t } = useTranslation();
-  const { product, qty, packSize, doubtful, skipped } = choice;
+  const { product, qty, packSize, unitUnsure, doubtful, skipped } = choice;
   const pasted = (
     <Text tone="muted" numberOfLines={2} style={[styles.pasted, skipped && styles.struck]}>
-      “{line.text.trim()}”
+      {line.text.trim()}
     </Text>
   );
   const action = (label: string, onPress: () => void) => (
@@ -67,6 +67,9 @@ export function ReviewRow({ line, choice, myBranch, onChange, onPick }: Props) {
       notes={
         <>
           {doubtful && <Badge tone="warning" label={t('lists.paste.doubtful')} />}
+          {unitUnsure && qty > 1 && (
+            <Badge tone="warning" label={t('lists.paste.soldBy', { unit: product.unit })} />
+          )}
           {packSize ? (
             <Badge
               label={t('lists.paste.packs', { qty, unit: product.unit, packSize, total: qty * packSize })}

@@ -12,7 +12,7 @@ async function keepPage() {
   if (html === (await (await cache.match('/'))?.text())) return;
   const files = [...html.matchAll(/(?:src|href)="([^"]+)"/g)].map(([, path]) => path).filter(isHashedFile);
   if (!page.ok || files.length === 0) return;
-  await cache.addAll(files);
+  await cache.addAll([...new Set(files)]);
   await cache.put('/', page);
   for (const request of await cache.keys()) {
     const { pathname } = new URL(request.url);
@@ -21,8 +21,10 @@ async function keepPage() {
 }
 
 async function openPage(request) {
-  const fresh = fetch(request);
   const kept = await caches.match('/');
+  // Home opens without waiting for the network, so a new release shows from the start after it was found.
+  if (kept && new URL(request.url).pathname === '/') return kept;
+  const fresh = fetch(request);
   if (!kept) return fresh;
   const tooSlow = new Promise((resolve) => setTimeout(resolve, patienceMs, kept));
   return Promise.race([fresh.then((page) => (page.status < 500 ? page : kept)).catch(() => kept), tooSlow]);

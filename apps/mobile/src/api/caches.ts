@@ -23,6 +23,9 @@ export const privateCache = createApi({
   tagTypes: ['Address', 'Card', 'JobList', 'Me', 'Order', 'TaxProfile', 'UsualProducts'],
 });
 
+/** For a part that only reads a query which a screen keeps fresh. */
+export const quietly = { refetchOnMountOrArgChange: false };
+
 /** A request's outcome in the form that `queryFn` returns. */
 export function settled<Data>(call: Promise<Data>): Promise<{ data: NoInfer<Data> } | { error: Problem }> {
   return call.then(

@@ -1,5 +1,5 @@
 import { api, type StoreInfo } from '@ferreteria/contract';
-import { publicCache, settled } from './caches';
+import { publicCache, quietly, settled } from './caches';
 import { request } from './request';
 
 export const { useStoreInfoQuery } = publicCache.injectEndpoints({
@@ -10,5 +10,5 @@ export const { useStoreInfoQuery } = publicCache.injectEndpoints({
 
 /** The store's settings for parts that only read them: the app's root keeps them fresh. */
 export function useStoreInfo(): StoreInfo | undefined {
-  return useStoreInfoQuery(undefined, { refetchOnMountOrArgChange: false }).data;
+  return useStoreInfoQuery(undefined, { ...quietly, selectFromResult: ({ data }) => ({ data }) }).data;
 }

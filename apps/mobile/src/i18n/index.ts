@@ -1,7 +1,8 @@
 import type { Language } from '@ferreteria/contract';
-import { getLocales } from 'expo-localization';
+
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { prefersEnglish } from '@/device/language';
 import * as account from '@/features/account/strings';
 import * as auth from '@/features/auth/strings';
 import * as branches from '@/features/branches/strings';
@@ -47,7 +48,7 @@ declare module 'i18next' {
 }
 
 export function deviceLanguage(): Language {
-  return getLocales()[0]?.languageCode === 'en' ? 'en' : 'es';
+  return prefersEnglish() ? 'en' : 'es';
 }
 
 void i18next.use(initReactI18next).init({

@@ -1,7 +1,7 @@
 import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-condensed/700Bold';
 import { FontDisplay, useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { z } from 'zod';
@@ -49,7 +49,7 @@ export function Root() {
   ) : null;
 }
 
-function Routes() {
+const Routes = memo(() => {
   if (useAppSelector((state) => state.session.appTooOld)) return <UpdateScreen />;
   return (
     <>
@@ -57,4 +57,4 @@ function Routes() {
       <CustomerEffects />
     </>
   );
-}
+});

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type IconName, icons } from './icons';
 import { useColors } from './theme';
 
 type Props = { name: IconName; size?: number; color?: string };
 
-export function Icon({ name, size = 24, color }: Props) {
+export const Icon = memo(({ name, size = 24, color }: Props) => {
   const colors = useColors();
   const Glyph = icons[name];
   return (
@@ -12,7 +13,7 @@ export function Icon({ name, size = 24, color }: Props) {
       <Glyph size={size} color={color ?? colors.onSurfaceVariant} strokeWidth={size > 32 ? 1.5 : 2} />
     </View>
   );
-}
+});
 
 const isIconName = (name: string): name is IconName => name in icons;
 

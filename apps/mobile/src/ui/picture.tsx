@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { absoluteUrl } from '@/api/request';
-import { layout } from './layout';
+import { Image } from './image';
 import { radius, useColors } from './theme';
 
 type Props = {
@@ -16,16 +15,13 @@ type Props = {
 export function Picture({ url, size, label = '', placeholderUrl, style }: Props) {
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: useColors().picture }, style]}>
-      <Image
-        source={url ? absoluteUrl(url) : null}
-        placeholder={placeholderUrl && absoluteUrl(placeholderUrl)}
-        placeholderContentFit="contain"
-        recyclingKey={url}
-        contentFit="contain"
-        accessibilityLabel={label}
-        accessible={label !== ''}
-        style={layout.fill}
-      />
+      {url ? (
+        <Image
+          uri={absoluteUrl(url)}
+          placeholderUri={placeholderUrl && absoluteUrl(placeholderUrl)}
+          label={label}
+        />
+      ) : null}
     </View>
   );
 }

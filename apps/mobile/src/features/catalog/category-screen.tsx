@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button';
@@ -10,8 +11,12 @@ import { openCategory } from './navigation';
 import { ProductList } from './product-list';
 
 export function CategoryScreen() {
+  return <CategoryPage id={useLocalSearchParams<{ id: string }>().id} />;
+}
+
+// The router's hooks fire at every navigation; the list behind an opening product need not.
+const CategoryPage = memo(({ id }: { id: string }) => {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { data: categories = [] } = useCategoriesQuery();
   const children = childrenOf(categories, id);
   const subcategories = children.length > 0 && (
@@ -40,6 +45,6 @@ export function CategoryScreen() {
       <ProductList scope={{ category: id }} header={() => subcategories} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ subcategories: { paddingTop: space.sm } });

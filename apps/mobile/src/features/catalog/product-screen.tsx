@@ -3,6 +3,7 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { quietly } from '@/api/caches';
 import { codeOf } from '@/api/problem';
 import { useMyBranch } from '@/features/branches/my-branch';
 import { useAddToCart, useOpenCart, useRoomInCart } from '@/features/cart/add-to-cart';
@@ -112,7 +113,7 @@ function ProductPage({ product, full, error, onRefresh }: Props) {
 
 function CategoryChip({ id, knownName }: { id: string; knownName?: string }) {
   const navigation = useNavigation();
-  const { data: categories } = useCategoriesQuery(undefined, { refetchOnMountOrArgChange: false });
+  const { data: categories } = useCategoriesQuery(undefined, quietly);
   const name = knownName ?? categories?.find((category) => category.id === id)?.name;
   const open = () => {
     const routes = navigation.getState()?.routes ?? [];

@@ -1,5 +1,6 @@
 import type { Category } from '@ferreteria/contract';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { childrenOf, useCategoriesQuery } from '@/features/catalog/categories';
@@ -50,21 +51,8 @@ export function CategoryGrid() {
             <EmptyState icon="grid" title={t('home.emptyTitle')} text={t('home.emptyHint')} />
           ) : (
             <View style={styles.grid}>
-              {tiles.map(({ id, name, iconUrl }) => (
-                <Touchable
-                  key={id}
-                  role="link"
-                  testID="category-tile"
-                  onPress={() => openCategory(id)}
-                  style={[styles.cell, { width: tileWidth }]}
-                >
-                  <Card flush style={styles.tile}>
-                    <Picture url={iconUrl} style={styles.picture} />
-                    <Text variant="labelMedium" numberOfLines={3} style={styles.name}>
-                      {name}
-                    </Text>
-                  </Card>
-                </Touchable>
+              {tiles.map((category) => (
+                <Tile key={category.id} category={category} width={tileWidth} />
               ))}
             </View>
           )
@@ -73,6 +61,24 @@ export function CategoryGrid() {
     </Section>
   );
 }
+
+const Tile = memo(
+  ({ category: { id, name, iconUrl }, width }: { category: Category; width: `${number}%` }) => (
+    <Touchable
+      role="link"
+      testID="category-tile"
+      onPress={() => openCategory(id)}
+      style={[styles.cell, { width }]}
+    >
+      <Card flush style={styles.tile}>
+        <Picture url={iconUrl} style={styles.picture} />
+        <Text variant="labelMedium" numberOfLines={3} style={styles.name}>
+          {name}
+        </Text>
+      </Card>
+    </Touchable>
+  ),
+);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { privateCache } from '@/api/caches';
+import { privateCache, quietly } from '@/api/caches';
 import { NearestBranch } from '@/features/branches/nearest-branch';
 import { useCategoriesQuery } from '@/features/catalog/categories';
 import { useAppDispatch, useUser } from '@/state/hooks';
@@ -20,7 +20,10 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const categories = useCategoriesQuery();
+  const categories = useCategoriesQuery(undefined, {
+    ...quietly,
+    selectFromResult: ({ data }) => ({ data }),
+  });
   const refresh = () => {
     dispatch(privateCache.util.invalidateTags(['UsualProducts']));
     return categories.refetch();

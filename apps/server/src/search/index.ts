@@ -1,0 +1,136 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { createCodes } from './codes';
+import { createLexicon } from './lexicon';
+import { createMatcher } from './matching';
+import { createPostings } from './postings';
+import { productReader, type Searchable } from './product-terms';
+import { clausesOf } from './query';
+import { createThesaurus, type Synonym } from './thesaurus';
+
+type SearchOptions<P> = { inStock(product: P): boolean; filter?(product: P): boolean; limit: number };
+type Found<P> = { products: P[]; total: number; approximate: boolean; categoryIds: string[] };
+
+export type SearchIndex<P> = {
+  search(query: string, options: SearchOptions<P>): Found<P>;
+  put(product: P): void;
+  remove(id: string): void;
+};
+
+/** The products of one category that go by one noun. A bare "tornillo" means the biggest such family. */
+type Family = { size: number; rarity: number };
+type Entry<P> = { product: P; handicap: number; family: Family };
+
+const outOfStockCost = 1.5;
+const productsPerBreath = 500;
+const maxCategories = 3;
+
+/** The `limit` cheapest slots in order. A page needs no sort of every match. */
+function cheapest(slots: number[], costs: Float32Array, limit: number): number[] {
+  const costOf = (slot: number) => costs[slot] ?? 0;
+  const inOrder = (some: number[]) => some.sort((a, b) => costOf(a) - costOf(b) || a - b).slice(0, limit);
+  let kept: number[] = [];
+  let bar = Number.POSITIVE_INFINITY;
+  for (const slot of slots) {
+    if (costOf(slot) > bar || kept.push(slot) < limit * 3) continue;
+    kept = inOrder(kept);
+    bar = costOf(kept.at(-1) ?? 0);
+  }
+  return inOrder(kept);
+}
+
+/** Indexes products in slices, so that requests go on being answered meanwhile. */
+export async function buildSearchIndex<P extends Searchable>(
+  products: readonly P[],
+  { synonyms }: { synonyms: readonly Synonym[] },
+): Promise<SearchIndex<P>> {
+  const lexicon = createLexicon();
+  const postings = createPostings();
+  const brands = new Set<string>();
+  const language = { lexicon, postings, brands, thesaurus: createThesaurus(lexicon, synonyms) };
+  const read = productReader(lexicon.learn);
+  /** An edited product takes a new slot and leaves its old one empty. */
+  const entries: (Entry<P> | undefined)[] = [];
+  const slotsById = new Map<string, number>();
+  const families = new Map<string, Family>();
+  const codes = createCodes((slot) => entries[slot]?.product);
+  const match = createMatcher(postings, (slot) => entries[slot] !== undefined);
+
+  function resize(family: Family, by: number) {
+    family.size += by;
+    family.rarity = 3 / Math.log2(family.size + 2);
+  }
+
+  function remove(id: string) {
+    const slot = slotsById.get(id) ?? -1;
+    const entry = entries[slot];
+    if (!entry) return;
+    resize(entry.family, -1);
+    entries[slot] = undefined;
+  }
+
+  function put(product: P) {
+    remove(product.id);
+    const { roles, thing, brandTerms, handicap } = read(product);
+    const familyKey = `${product.categoryId} ${thing}`;
+    const family = families.get(familyKey) ?? { size: 0, rarity: 0 };
+    families.set(familyKey, family);
+    resize(family, 1);
+    const slot = entries.push({ product, handicap, family }) - 1;
+    slotsById.set(product.id, slot);
+    for (const [term, part] of roles) postings.add(term, slot, part);
+    brands.add(brandTerms.join(' '));
+    codes.add(product, slot);
+  }
+
+  function byWords(query: string, { inStock, filter, limit }: SearchOptions<P>) {
+    const { slots, costs, approximate } = match(clausesOf(language, query), entries.length);
+    const wanted = slots.filter((slot) => {
+      const entry = entries[slot];
+      if (!entry || (filter && !filter(entry.product))) return false;
+      costs[slot] =
+        (costs[slot] ?? 0) +
+        entry.handicap +
+        entry.family.rarity +
+        (inStock(entry.product) ? 0 : outOfStockCost);
+      return true;
+    });
+    const products = cheapest(wanted, costs, limit).flatMap((slot) => entries[slot]?.product ?? []);
+    return { products, total: wanted.length, approximate };
+  }
+
+  function find(query: string, options: SearchOptions<P>) {
+    const { filter = () => true, limit } = options;
+    const coded = codes.exactly(query).filter(filter);
+    const worded = byWords(
+      query,
+      coded.length > 0
+        ? { ...options, filter: (product) => filter(product) && !coded.includes(product) }
+        : options,
+    );
+    if (worded.total > 0 && !worded.approximate)
+      return {
+        ...worded,
+        products: [...coded, ...worded.products].slice(0, limit),
+        total: coded.length + worded.total,
+      };
+    const matches = coded.length > 0 ? coded : codes.startingWith(query).filter(filter);
+    return matches.length > 0
+      ? { products: matches.slice(0, limit), total: matches.length, approximate: false }
+      : worded;
+  }
+
+  for (const [count, product] of products.entries()) {
+    put(product);
+    if (count % productsPerBreath === 0) await breathe();
+  }
+
+  return {
+    put,
+    remove,
+    search(query, options) {
+      const found = find(query, options);
+      const categoryIds = new Set(found.products.slice(0, 10).map(({ categoryId }) => categoryId));
+      return { ...found, categoryIds: [...categoryIds].slice(0, maxCategories) };
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { soundOf, termOf } from './spelling';
+
+export type Lexicon = ReturnType<typeof createLexicon>;
+
+/** Every word of the catalog and the vocabulary, by spelling and by sound. Slips are corrected here, once a word. */
+export function createLexicon() {
+  const terms = new Map<string, string>();
+  const words = new Map<string, string>();
+  const tree = new SearchableMap<string>();
+
+  function learn(word: string): string {
+    const known = terms.get(word);
+    if (known) return known;
+    const term = termOf(word);
+    terms.set(word, term);
+    words.set(term, word);
+    if (!/\d/.test(word)) tree.set(word, term).set(soundOf(word), term);
+    return term;
+  }
+
+  const formsOf = (word: string) => [...new Set([word, soundOf(word)])];
+
+  function within(word: string, slips: number): string[] {
+    return formsOf(word).flatMap((form) => [...tree.fuzzyGet(form, slips).values()].map(([term]) => term));
+  }
+
+  function swapped(word: string): string[] {
+    return [...word].flatMap(
+      (letter, at) => tree.get(word.slice(0, at) + word.charAt(at + 1) + letter + word.slice(at + 2)) ?? [],
+    );
+  }
+
+  return {
+    learn,
+    knows: (term: string) => words.has(term),
+    wordOf: (term: string) => words.get(term) ?? term,
+    termOf: (word: string) => terms.get(word) ?? termOf(word),
+    completions: (start: string) => [
+      ...new Set(formsOf(start).flatMap((form) => [...tree.atPrefix(form).values()])),
+    ],
+    /** The nearest terms: one slip away, or two in a long word. */
+    corrections(word: string): string[] {
+      if (word.length < 4 || word.length > 24) return [];
+      const near = [...swapped(word), ...within(word, 1)];
+      return [...new Set(near.length > 0 || word.length < 8 ? near : within(word, 2))];
+    },
+  };
+}

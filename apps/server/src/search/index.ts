@@ -7,8 +7,20 @@ import { productReader, type Searchable } from './product-terms';
 import { clausesOf } from './query';
 import { createThesaurus, type Synonym } from './thesaurus';
 
+export { numberWords } from './number-words';
+export { thingAt } from './packaging';
+export { plainText, tokensOf } from './tokens';
+export { conversionsOf, units } from './units';
+
 type SearchOptions<P> = { inStock(product: P): boolean; filter?(product: P): boolean; limit: number };
-type Found<P> = { products: P[]; total: number; approximate: boolean; categoryIds: string[] };
+type Found<P> = {
+  products: P[];
+  total: number;
+  approximate: boolean;
+  /** The first product only mentions what was asked for, as a float valve mentions a tank. */
+  incidental: boolean;
+  categoryIds: string[];
+};
 
 export type SearchIndex<P> = {
   search(query: string, options: SearchOptions<P>): Found<P>;
@@ -83,7 +95,7 @@ export async function buildSearchIndex<P extends Searchable>(
   }
 
   function byWords(query: string, { inStock, filter, limit }: SearchOptions<P>) {
-    const { slots, costs, approximate } = match(clausesOf(language, query), entries.length);
+    const { slots, costs, approximate, isNamed } = match(clausesOf(language, query), entries.length);
     const wanted = slots.filter((slot) => {
       const entry = entries[slot];
       if (!entry || (filter && !filter(entry.product))) return false;
@@ -94,8 +106,14 @@ export async function buildSearchIndex<P extends Searchable>(
         (inStock(entry.product) ? 0 : outOfStockCost);
       return true;
     });
-    const products = cheapest(wanted, costs, limit).flatMap((slot) => entries[slot]?.product ?? []);
-    return { products, total: wanted.length, approximate };
+    const page = cheapest(wanted, costs, limit);
+    const products = page.flatMap((slot) => entries[slot]?.product ?? []);
+    return {
+      products,
+      total: wanted.length,
+      approximate,
+      incidental: page[0] !== undefined && !isNamed(page[0]),
+    };
   }
 
   function find(query: string, options: SearchOptions<P>) {
@@ -115,7 +133,7 @@ export async function buildSearchIndex<P extends Searchable>(
       };
     const matches = coded.length > 0 ? coded : codes.startingWith(query).filter(filter);
     return matches.length > 0
-      ? { products: matches.slice(0, limit), total: matches.length, approximate: false }
+      ? { products: matches.slice(0, limit), total: matches.length, approximate: false, incidental: false }
       : worded;
   }
 

@@ -43,7 +43,8 @@ export function createLexicon() {
     corrections(word: string): string[] {
       if (word.length < 4 || word.length > 24) return [];
       const near = [...swapped(word), ...within(word, 1)];
-      return [...new Set(near.length > 0 || word.length < 8 ? near : within(word, 2))];
+      if (near.length > 0 || word.length < 8) return [...new Set(near)];
+      return [...new Set(within(word, 2))].filter((term) => term[0] === soundOf(word)[0]);
     },
   };
 }

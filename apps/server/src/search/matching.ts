@@ -3,8 +3,8 @@ import { role } from './product-terms';
 import type { Clause, Reading } from './query';
 
 /** By role. What is asked for should be the thing itself, not a word further on, nor what a part fits. */
-const subjectCosts = [0, 12, 13, 14, 14.5, 15, 15.5, 16, 16.5, 7, 18, 9, 17, 0, 2.5, 3];
-const wordCosts = [0.5, 0, 0.3, 0.6, 0.9, 1.2, 1.4, 1.6, 1.8, 0, 0.8, 0, 4, 0, 2.5, 3];
+const subjectCosts = [0, 12, 13, 14, 14.5, 15, 15.5, 16, 16.5, 7, 18, 9, 17, 0, 2.5, 3, 0.4];
+const wordCosts = [0.5, 0, 0.3, 0.6, 0.9, 1.2, 1.4, 1.6, 1.8, 0, 0.8, 0, 4, 0, 2.5, 3, 0.4];
 const otherThingCost = 4;
 const optionalBonus = 1;
 /** How much meeting a clause counts when no product meets them all. */
@@ -12,7 +12,12 @@ const weights = { subject: 4, word: 2, size: 2, optional: 0 };
 const thingWeight = 3;
 const unset = 1e6;
 
-export type Matches = { slots: number[]; costs: Float32Array; approximate: boolean };
+export type Matches = {
+  slots: number[];
+  costs: Float32Array;
+  approximate: boolean;
+  isNamed(slot: number): boolean;
+};
 
 /** Finds the products that meet every clause, or else the closest. The costs last until the next search. */
 export function createMatcher(postings: Postings, isLive: (slot: number) => boolean) {
@@ -44,12 +49,13 @@ export function createMatcher(postings: Postings, isLive: (slot: number) => bool
     const { best, named } = scratch;
     const roleCosts = isSubject ? subjectCosts : wordCosts;
     const slots: number[] = [];
-    for (const { terms, cost } of readings) {
+    for (const { terms, cost, isNoun } of readings) {
       const [first = [], ...rest] = terms.map(postings.of);
       if (rest.some((list) => list.length === 0)) continue;
       for (const posting of first) {
         const slot = slotOf(posting);
         const part = roleOf(posting);
+        if (isNoun && isSubject && part !== role.thing) continue;
         const total = cost + (roleCosts[part] ?? 0) + (rest.length > 0 ? costOfRest(rest, slot) : 0);
         if (total >= unset) continue;
         if (part === role.thing) named[slot] = (named[slot] ?? 0) | (isSubject ? 3 : 1);
@@ -99,6 +105,11 @@ export function createMatcher(postings: Postings, isLive: (slot: number) => bool
     const slots =
       exact.length > 0 ? exact : closest([...new Set(wordsMet.flat())], subjectMet.filter(isLive));
     for (const slot of slots) if (!named[slot]) costs[slot] = (costs[slot] ?? 0) + otherThingCost;
-    return { slots, costs, approximate: exact.length === 0 && slots.length > 0 };
+    return {
+      slots,
+      costs,
+      isNamed: (slot) => named[slot] !== 0,
+      approximate: exact.length === 0 && slots.length > 0,
+    };
   };
 }

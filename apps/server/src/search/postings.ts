@@ -1,8 +1,8 @@
 import { role } from './product-terms';
 
 /** A posting is one integer: a product's slot, and the role that the term plays there. */
-export const slotOf = (posting: number) => posting >> 4;
-export const roleOf = (posting: number) => posting & 15;
+export const slotOf = (posting: number) => posting >> 5;
+export const roleOf = (posting: number) => posting & 31;
 
 export type Postings = ReturnType<typeof createPostings>;
 
@@ -20,8 +20,8 @@ export function createPostings() {
     thingCount: (term: string) => things.get(term) ?? 0,
     add(term: string, slot: number, part: number) {
       const list = lists.get(term);
-      if (list) list.push((slot << 4) | part);
-      else lists.set(term, [(slot << 4) | part]);
+      if (list) list.push((slot << 5) | part);
+      else lists.set(term, [(slot << 5) | part]);
       if (part === role.thing) things.set(term, (things.get(term) ?? 0) + 1);
     },
   };

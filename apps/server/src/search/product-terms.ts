@@ -13,6 +13,7 @@ export const role = {
   size: 13,
   laterSize: 14,
   packSize: 15,
+  farSize: 16,
 };
 const lastDetail = 7;
 
@@ -55,7 +56,13 @@ export function productReader(learn: (word: string) => string) {
     for (const [at, token] of tokens.entries()) {
       if (typeof token === 'object') {
         const isPackSize = at < start || token.unit === 'pc';
-        const part = isPackSize ? role.packSize : sized ? role.laterSize : role.size;
+        const part = isPackSize
+          ? role.packSize
+          : sized
+            ? role.laterSize
+            : words > 2
+              ? role.farSize
+              : role.size;
         add(numberTerm(token.value), part);
         add(sizeTerm(token), part);
         // An elbow's angle comes before its size.
@@ -92,7 +99,11 @@ export function productReader(learn: (word: string) => string) {
       (isSet ? 2.5 : 0) +
       (tokens[start - 1] === 'mini' ? 1 : 0) +
       (categoryTerms.includes(thing) ? 0 : 0.6) +
-      Math.min(roles.size - categoryTerms.length, 20) * 0.04;
+      Math.min(
+        tokens.slice(start).filter((token) => typeof token === 'object' || !isFiller(token)).length,
+        16,
+      ) *
+        0.1;
     return { roles, thing, brandTerms, handicap };
   };
 }

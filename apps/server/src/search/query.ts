@@ -8,7 +8,12 @@ import { isFiller, plainText, type Token, tokensOf } from './tokens';
 import { conversionsOf, nominalTwinsOf, numberTerm, type Size, sizeTerm } from './units';
 
 /** One way to understand some typed words: terms that a product must all hold, and how far-fetched that is. */
-export type Reading = { terms: readonly string[]; cost: number };
+export type Reading = {
+  terms: readonly string[];
+  cost: number;
+  /** A stand-in for the typed noun, which means nothing further on in a name. */
+  isNoun?: boolean;
+};
 /** One demand of a search, met by any of its readings. The `subject` names what is wanted. */
 export type Clause = { kind: 'subject' | 'word' | 'size' | 'optional'; readings: Reading[] };
 
@@ -42,12 +47,14 @@ function sizeReadings(size: Size): Reading[] {
   ];
 }
 
-function meaningsOf({ thesaurus }: Language, terms: readonly string[], cost: number): Reading[] {
-  const meanings = thesaurus.get(terms.join(' ')) ?? [];
-  return [
-    { terms, cost },
-    ...meanings.map((terms, rank) => ({ terms, cost: cost + 2.5 + Math.min(rank, 4) * 1.5 })),
-  ];
+function meaningsOf({ thesaurus, postings }: Language, terms: readonly string[], cost: number): Reading[] {
+  const phrase = terms.join(' ');
+  const meanings = (thesaurus.get(phrase) ?? []).map((terms, rank) => ({
+    terms,
+    cost: cost + 0.8 + Math.min(rank, 4) * 2,
+    isNoun: terms.length === 1 && postings.thingCount(terms.join()) * 4 > postings.count(terms.join()),
+  }));
+  return [{ terms, cost }, ...meanings.filter(({ terms }) => terms.join(' ') !== phrase)];
 }
 
 const isKnown = ({ postings, thesaurus }: Language, term: string) =>

@@ -21,7 +21,7 @@ export function createThesaurus(lexicon: Lexicon, taught: readonly Synonym[]): T
     const meanings = means
       .split(',')
       .map(termsOf)
-      .filter((terms) => terms.length > 0 && terms.join(' ') !== key);
+      .filter((terms) => terms.length > 0);
     if (key) thesaurus.set(key, [...(thesaurus.get(key) ?? []), ...meanings]);
   }
   return thesaurus;

@@ -12,7 +12,7 @@ function entriesOf(line: string) {
   const [typed = '', means] = line.split('>');
   if (means) return typed.split(',').map((phrase) => ({ phrase, means }));
   const names = line.split('=');
-  return names.map((phrase) => ({ phrase, means: names.join(',') }));
+  return names.map((phrase) => ({ phrase, means: names.filter((name) => name !== phrase).join(',') }));
 }
 
 export const tradeWords = [tools, utilities, building, shorthand, english].flatMap((aisle) =>

@@ -9,6 +9,7 @@ const untranspiled = [
   '@reduxjs',
   '@shopify/flash-list',
   '@material',
+  'uqr',
 ];
 
 const project = (platform) => ({
@@ -17,6 +18,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 });
 

@@ -20,7 +20,7 @@ export const publicCache = createApi({ ...policy, reducerPath: 'publicCache' });
 export const privateCache = createApi({
   ...policy,
   reducerPath: 'privateCache',
-  tagTypes: ['Address', 'Card', 'JobList', 'Me', 'Order', 'TaxProfile', 'UsualProducts'],
+  tagTypes: ['Address', 'Card', 'JobList', 'Order', 'Quote', 'TaxProfile', 'UsualProducts'],
 });
 
 /** For a part that only reads a query which a screen keeps fresh. */

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { CheckoutScreen as default } from '@/features/checkout/checkout-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { SignInScreen as default } from '@/features/auth/sign-in-screen';

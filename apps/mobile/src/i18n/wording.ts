@@ -1,4 +1,4 @@
-import { fieldCode, type Language } from '@ferreteria/contract';
+import type { Language } from '@ferreteria/contract';
 import { useTranslation } from 'react-i18next';
 import { problemOf } from '@/api/problem';
 
@@ -23,9 +23,7 @@ export function problemText(error: unknown): string {
   );
 }
 
-/** Words a schema's issue or the server's code for a field. Any other text is already worded. */
-export function fieldErrorText(error: string | Parameters<typeof fieldCode>[0]): string {
-  const code = typeof error === 'string' ? error : fieldCode(error);
-  if (!/^[a-z_]+$/.test(code)) return code;
+/** Words a schema's or the server's code for a field. */
+export function fieldErrorText(code: string): string {
   return wordsFor('fieldErrors', code) ?? wordsFor('errors', code) ?? i18n.t('fieldErrors.invalid');
 }

@@ -84,6 +84,14 @@ export const cartSlice = createSlice({
         } else product.availableQty = availableQty;
       }
     },
+    /** Takes out what was bought, and leaves what was added while the payment was on its way. */
+    linesBought: (lines, { payload }: PayloadAction<{ productId: string; qty: number }[]>) =>
+      lines
+        .map((line) => {
+          const bought = payload.find(({ productId }) => productId === line.product.id)?.qty ?? 0;
+          return { ...line, qty: line.qty - bought };
+        })
+        .filter(({ qty }) => qty > 0),
     changesAccepted: (lines) =>
       lines
         .map((line) => ({ ...line, qty: buyableQty(line), priceCentsAtAdd: line.product.priceCents }))
@@ -98,6 +106,7 @@ export const {
   linesRestored,
   cartChecked,
   cartRefused,
+  linesBought,
   changesAccepted,
 } = cartSlice.actions;
 

@@ -40,3 +40,22 @@ export const aBranch = (changes = {}) => ({
   hours: [{ day: 1, open: '08:00', close: '19:00' }],
   ...changes,
 });
+
+export const anOrder = (changes = {}) => ({
+  ...{ id: 'o1', number: '1001', state: 'paid', cancelReason: null, lines: [], fulfilment: 'pickup' },
+  ...{ addressSnapshot: null, branchId: 'centro', pickupCode: null, carrier: null, etaDays: null },
+  ...{ trackingNumber: null, trackingUrl: null, subtotalCents: 37_800, shippingCents: 0, totalCents: 37_800 },
+  ...{ refundedCents: 0, refundPendingCents: 0, payment: 'card', paymentStatus: 'paid', declineReason: null },
+  ...{
+    challengeUrl: null,
+    card: null,
+    installments: 1,
+    voucherRef: null,
+    voucherExpiresAt: null,
+    voucherUrl: null,
+  },
+  ...{ taxProfileId: null, invoice: null, events: [] },
+  createdAt: '2026-01-05T18:00:00.000Z',
+  updatedAt: '2026-01-05T18:00:00.000Z',
+  ...changes,
+});

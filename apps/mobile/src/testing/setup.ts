@@ -17,6 +17,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'es' }] }));
 
+jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => require('node:crypto').randomBytes(count) }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: jest.fn(async ({ devicePushToken }) => ({
+    data: `ExponentPushToken[${devicePushToken?.data ?? 'first'}]`,
+  })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  addPushTokenListener: jest.fn(() => ({ remove() {} })),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
+
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),

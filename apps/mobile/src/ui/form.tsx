@@ -1,3 +1,4 @@
+import { fieldCodes } from '@ferreteria/contract';
 import {
   type AnyFieldApi,
   type AnyFormApi,
@@ -7,8 +8,10 @@ import {
 } from '@tanstack/react-form';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { z } from 'zod';
 import { problemOf } from '@/api/problem';
 import { fieldErrorText } from '@/i18n/wording';
+import { useAction } from './action';
 import { Icon } from './icon';
 import { FieldFrame, Input, type InputProps } from './input';
 import { layout } from './layout';
@@ -100,7 +103,7 @@ function SelectField({ label, options, placeholder, hint }: SelectProps) {
   );
 }
 
-export const { useAppForm } = createFormHook({
+const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { TextField, CheckboxField, SelectField },
@@ -108,7 +111,7 @@ export const { useAppForm } = createFormHook({
 });
 
 /** Puts the server's refusals under their fields until each is edited; false if it named none of them. */
-export function showFieldErrors(form: AnyFormApi, error: unknown): boolean {
+function showFieldErrors(form: AnyFormApi, error: unknown): boolean {
   const problem = problemOf(error);
   const refused = Object.entries((problem.kind === 'refused' && problem.fields) || {}).filter(([name]) =>
     form.getFieldMeta(name),
@@ -117,6 +120,44 @@ export function showFieldErrors(form: AnyFormApi, error: unknown): boolean {
     form.setFieldMeta(name, (meta) => ({ ...meta, errorMap: { ...meta.errorMap, onSubmit: code } }));
   }
   return refused.length > 0;
+}
+
+type FormOptions<Values, Parsed> = {
+  schema: z.ZodType<Parsed>;
+  defaultValues: Values;
+  onSubmit?: (parsed: Parsed) => unknown;
+};
+
+/** A form checked by one of the contract's schemas, whose refusals land under their fields or in `error`. */
+export function useSchemaForm<Values, Parsed>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: FormOptions<Values, Parsed>) {
+  const form = useAppForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    validators: {
+      onChange: ({ value }) => {
+        const { error } = schema.safeParse(value);
+        return error && { fields: fieldCodes(error.issues) };
+      },
+    },
+  });
+  /** The parsed values; or undefined, with the errors now showing. */
+  const validated = async () => {
+    await form.handleSubmit();
+    return schema.safeParse(form.state.values).data;
+  };
+  const { run, busy, error } = useAction(async () => {
+    const parsed = await validated();
+    try {
+      if (parsed) await onSubmit?.(parsed);
+    } catch (problem) {
+      if (!showFieldErrors(form, problem)) throw problem;
+    }
+  });
+  return { form, validated, submit: () => void run(), busy, error };
 }
 
 const styles = StyleSheet.create({

@@ -23,12 +23,17 @@ import Directions from '@tabler/icons-react-native/IconDirections';
 import Download from '@tabler/icons-react-native/IconDownload';
 import Eye from '@tabler/icons-react-native/IconEye';
 import EyeOff from '@tabler/icons-react-native/IconEyeOff';
+import FileInvoice from '@tabler/icons-react-native/IconFileInvoice';
 import History from '@tabler/icons-react-native/IconHistory';
 import Home from '@tabler/icons-react-native/IconHome';
 import HomeFilled from '@tabler/icons-react-native/IconHomeFilled';
 import InfoCircle from '@tabler/icons-react-native/IconInfoCircle';
+import Language from '@tabler/icons-react-native/IconLanguage';
 import LayoutGrid from '@tabler/icons-react-native/IconLayoutGrid';
 import ListCheck from '@tabler/icons-react-native/IconListCheck';
+import Lock from '@tabler/icons-react-native/IconLock';
+import Logout from '@tabler/icons-react-native/IconLogout';
+import Mail from '@tabler/icons-react-native/IconMail';
 import MapPin from '@tabler/icons-react-native/IconMapPin';
 import MapPinFilled from '@tabler/icons-react-native/IconMapPinFilled';
 import Minus from '@tabler/icons-react-native/IconMinus';
@@ -42,6 +47,7 @@ import Repeat from '@tabler/icons-react-native/IconRepeat';
 import Scan from '@tabler/icons-react-native/IconScan';
 import Search from '@tabler/icons-react-native/IconSearch';
 import Share from '@tabler/icons-react-native/IconShare';
+import ShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import ShoppingCart from '@tabler/icons-react-native/IconShoppingCart';
 import ShoppingCartFilled from '@tabler/icons-react-native/IconShoppingCartFilled';
 import ShoppingCartPlus from '@tabler/icons-react-native/IconShoppingCartPlus';
@@ -87,6 +93,12 @@ export const icons = {
   home: Home,
   'home-filled': HomeFilled,
   info: InfoCircle,
+  invoice: FileInvoice,
+  language: Language,
+  lock: Lock,
+  logout: Logout,
+  mail: Mail,
+  privacy: ShieldLock,
   list: ListCheck,
   'list-plus': PlaylistAdd,
   locate: CurrentLocation,

@@ -50,6 +50,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
   readable: { width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
   card: { borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
   inset: { padding: space.lg, gap: space.md },

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
-import { layout } from './layout';
+import { Card, Divider, layout } from './layout';
 import { Text, type Tone, useTone } from './text';
 import { space, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -70,6 +70,21 @@ export function ChoiceRow({ role = 'radio', checked, disabled, onPress, bare, ..
       <Icon name={checked ? `${role}-checked` : role} color={checked ? colors.primary : idle} />
       <RowWords tone={disabled ? 'muted' : 'plain'} {...words} />
     </Touchable>
+  );
+}
+
+/** Rows in one panel, with a hairline between those that are there. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter(Boolean);
+  return (
+    <Card flush>
+      {Children.map(rows, (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
+    </Card>
   );
 }
 

@@ -84,8 +84,15 @@ export function Skeleton({ rows = 6, picture = 0 }: { rows?: number; picture?: n
   );
 }
 
+export type Query<Data> = {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+};
+
 type LoadedProps<Data> = {
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: Query<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };

@@ -13,9 +13,7 @@ export const CartRow = memo(
   ({ line, index, myBranch }: { line: CartLine; index: number; myBranch?: Branch }) => {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const { product, priceCentsAtAdd } = line;
-    const left = buyableQty(line);
-    const prices = { from: formatPesos(priceCentsAtAdd), to: formatPesos(product.priceCents) };
+    const { product } = line;
     const remove = () => {
       dispatch(productsRemoved([product.id]));
       showSnackbar(t('cart.removed', { name: product.name }), {
@@ -26,26 +24,30 @@ export const CartRow = memo(
     return (
       <LineRow
         product={product}
-        qty={left}
+        qty={buyableQty(line)}
         max={mostToBuy(product)}
         myBranch={myBranch}
         onQty={(qty) => dispatch(qtyChosen({ productId: product.id, qty }))}
         onRemove={remove}
-        notes={
-          <>
-            {product.priceCents > priceCentsAtAdd && (
-              <Badge tone="warning" label={t('cart.priceRose', prices)} />
-            )}
-            {product.priceCents < priceCentsAtAdd && (
-              <Badge tone="success" label={t('cart.priceFell', prices)} />
-            )}
-            {left > 0 && left < line.qty && (
-              <Badge tone="warning" label={t('cart.fewerLeft', { wanted: line.qty, left })} />
-            )}
-            {left === 0 && <Badge tone="error" label={t('cart.soldOut')} />}
-          </>
-        }
+        notes={<ChangeBadges line={line} />}
       />
     );
   },
 );
+
+export function ChangeBadges({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const { product, priceCentsAtAdd } = line;
+  const left = buyableQty(line);
+  const prices = { from: formatPesos(priceCentsAtAdd), to: formatPesos(product.priceCents) };
+  return (
+    <>
+      {product.priceCents > priceCentsAtAdd && <Badge tone="warning" label={t('cart.priceRose', prices)} />}
+      {product.priceCents < priceCentsAtAdd && <Badge tone="success" label={t('cart.priceFell', prices)} />}
+      {left > 0 && left < line.qty && (
+        <Badge tone="warning" label={t('cart.fewerLeft', { wanted: line.qty, left })} />
+      )}
+      {left === 0 && <Badge tone="error" label={t('cart.soldOut')} />}
+    </>
+  );
+}

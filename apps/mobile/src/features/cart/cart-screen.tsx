@@ -7,6 +7,8 @@ import { useStoreInfo } from '@/api/store-info';
 import { useMyBranch } from '@/features/branches/my-branch';
 import { useSaveToList } from '@/features/lists/save-to-list';
 import { ShareQuoteButton } from '@/features/lists/share-quote';
+import { pendingOrder } from '@/features/payment/pending-order';
+import { PendingOrderNotice } from '@/features/payment/pending-order-watch';
 import { problemText } from '@/i18n/wording';
 import {
   changesAccepted,
@@ -36,6 +38,7 @@ export function CartScreen() {
   const myBranch = useMyBranch();
   const online = useOnline();
   const user = useUser();
+  const paying = useAppSelector(pendingOrder.select) !== null;
 
   // A failed check passes in silence: checkout checks again before any money moves.
   useFocusEffect(
@@ -86,14 +89,17 @@ export function CartScreen() {
         renderRow={(line, index) => <CartRow line={line} index={index} myBranch={myBranch} />}
         onRefresh={() => dispatch(checkCart()).catch((error: unknown) => showSnackbar(problemText(error)))}
         header={
-          changed > 0 && (
+          (changed > 0 || paying) && (
             <View style={layout.inset}>
-              <Notice
-                tone="warning"
-                title={t('cart.changedTitle')}
-                text={t('cart.changedHint', { count: changed })}
-                action={{ label: t('cart.accept'), onPress: accept }}
-              />
+              {paying && <PendingOrderNotice />}
+              {changed > 0 && (
+                <Notice
+                  tone="warning"
+                  title={t('cart.changedTitle')}
+                  text={t('cart.changedHint', { count: changed })}
+                  action={{ label: t('cart.accept'), onPress: accept }}
+                />
+              )}
             </View>
           )
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/ui/button';
-import { useAppForm } from '@/ui/form';
+import { useSchemaForm } from '@/ui/form';
 import { layout, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 
@@ -28,15 +28,15 @@ type Props = { range: PriceRange; onChoose: (range: PriceRange) => void; onClose
 
 export function PriceSheet({ range, onChoose, onClose }: Props) {
   const { t } = useTranslation();
-  const form = useAppForm({
+  const { form, submit } = useSchemaForm({
     defaultValues: {
       minPriceCents: asTyped(range.minPriceCents),
       maxPriceCents: asTyped(range.maxPriceCents),
     },
-    validators: { onChange: typedRange },
-    onSubmit: ({ value }) => onChoose(typedRange.parse(value)),
+    schema: typedRange,
+    onSubmit: onChoose,
   });
-  const submit = () => void form.handleSubmit();
+
   const footer = (
     <>
       <Button label={t('catalog.apply')} onPress={submit} />

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ForCustomers } from '@/features/auth/for-customers';
 import { useMyBranch } from '@/features/branches/my-branch';
 import { offSale, useAddToCart, useOpenCart } from '@/features/cart/add-to-cart';
 import { LineRow } from '@/features/cart/line-row';
@@ -24,14 +25,14 @@ import {
   useJobListQuery,
   useRenameJobListMutation,
 } from './job-lists';
-import { ForCustomers } from './job-lists-screen';
 import { NameSheet } from './name-sheet';
 import { ProductPicker } from './product-picker';
 import { ShareQuoteButton } from './share-quote';
 
 export function JobListScreen() {
+  const { t } = useTranslation();
   return (
-    <ForCustomers>
+    <ForCustomers title={t('lists.title')} icon="list" why={t('lists.emptyHint')}>
       <JobListPage />
     </ForCustomers>
   );

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '@/state/hooks';
+import { ForCustomers } from '@/features/auth/for-customers';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/rows';
 import { PinnedAction, Screen } from '@/ui/screen';
@@ -10,25 +9,10 @@ import { useCreateJobListMutation, useJobListsQuery } from './job-lists';
 import { NameSheet } from './name-sheet';
 import { openJobList } from './save-to-list';
 
-/** Job lists live on the account, so a guest is asked to sign in. */
-export function ForCustomers({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  if (useUser()) return children;
-  return (
-    <Screen title={t('lists.title')}>
-      <EmptyState
-        icon="list"
-        title={t('lists.guestTitle')}
-        text={t('lists.emptyHint')}
-        action={{ label: t('ui.signIn'), onPress: () => router.push('/sign-in') }}
-      />
-    </Screen>
-  );
-}
-
 export function JobListsScreen() {
+  const { t } = useTranslation();
   return (
-    <ForCustomers>
+    <ForCustomers title={t('lists.title')} icon="list" why={t('lists.emptyHint')}>
       <JobLists />
     </ForCustomers>
   );

@@ -1,11 +1,9 @@
 import { jobListName } from '@ferreteria/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { problemText } from '@/i18n/wording';
+import { Failure } from '@/ui/action';
 import { Button } from '@/ui/button';
-import { useAppForm } from '@/ui/form';
-import { Notice } from '@/ui/notice';
+import { useSchemaForm } from '@/ui/form';
 import { Sheet } from '@/ui/sheet';
 
 const named = z.object({ name: jobListName });
@@ -14,13 +12,11 @@ type FormProps = { name?: string; onSave: (name: string) => Promise<unknown> };
 
 export function NameForm({ name = '', onSave }: FormProps) {
   const { t } = useTranslation();
-  const [error, setError] = useState<unknown>();
-  const form = useAppForm({
+  const { form, submit, busy, error } = useSchemaForm({
+    schema: named,
     defaultValues: { name },
-    validators: { onChange: named },
-    onSubmit: ({ value }) => onSave(named.parse(value).name).catch(setError),
+    onSubmit: (parsed) => onSave(parsed.name),
   });
-  const submit = () => !form.state.isSubmitting && form.handleSubmit();
   return (
     <>
       <form.AppField name="name">
@@ -34,10 +30,8 @@ export function NameForm({ name = '', onSave }: FormProps) {
           />
         )}
       </form.AppField>
-      {error ? <Notice tone="error" text={problemText(error)} /> : null}
-      <form.Subscribe selector={(state) => state.isSubmitting}>
-        {(busy) => <Button label={t('ui.save')} busy={busy} onPress={submit} />}
-      </form.Subscribe>
+      <Failure error={error} />
+      <Button label={t('ui.save')} busy={busy} onPress={submit} />
     </>
   );
 }

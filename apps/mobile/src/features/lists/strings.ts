@@ -2,7 +2,6 @@ const example = '10 codos cpvc de media\ncinta teflón x3\ndos brochas de 4"\n20
 
 export const es = {
   title: 'Mis listas',
-  guestTitle: 'Inicia sesión para guardar tus listas',
   emptyTitle: 'Aún no tienes listas',
   emptyHint: 'Guarda el material de cada obra desde un producto, el carrito o una lista pegada.',
   noLines: 'Esta lista está vacía',
@@ -53,7 +52,6 @@ export const es = {
 
 export const en: typeof es = {
   title: 'Job lists',
-  guestTitle: 'Sign in to keep your job lists',
   emptyTitle: 'No job lists yet',
   emptyHint: "Save each job's materials from a product, the cart or a pasted list.",
   noLines: 'This list is empty',

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { OrdersScreen as default } from '@/features/orders/orders-screen';

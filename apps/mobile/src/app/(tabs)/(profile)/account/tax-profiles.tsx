@@ -1,0 +1,1 @@
+export { TaxProfilesScreen as default } from '@/features/account/saved-screens';

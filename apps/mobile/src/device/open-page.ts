@@ -1,0 +1,5 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { absoluteUrl } from '@/api/request';
+
+/** Shows a bank's, gateway's or carrier's page over the app. */
+export const openPage = (url: string) => openBrowserAsync(absoluteUrl(url));

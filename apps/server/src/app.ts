@@ -5,8 +5,8 @@ import { registerAudit } from './audit';
 import { registerCards } from './cards';
 import { registerCatalog } from './catalog';
 import { registerCheckout } from './checkout';
+import { registerCredentials } from './credentials';
 import { registerLocalGateway, registerOutbox } from './demo';
-import { registerFirstRun } from './first-run';
 import { registerFulfilment } from './fulfilment';
 import { registerImporting } from './importing';
 import { registerInventory } from './inventory';
@@ -26,6 +26,7 @@ import type { Services } from './services';
 import { registerShipping } from './shipping';
 import { registerStaff, staffGuard } from './staff';
 import { registerStore } from './store';
+import { registerVerdicts } from './verdicts';
 import { registerVocabulary } from './vocabulary';
 
 /** Adds a module's routes and job handlers. */
@@ -47,10 +48,11 @@ const modules: Register[] = [
   registerAudit,
   registerNotifications,
   registerAccountDeletion,
-  registerFirstRun,
+  registerCredentials,
   registerOrders,
   registerCards,
   registerCheckout,
+  registerVerdicts,
   registerFulfilment,
   registerRefunds,
   registerListMatches,

@@ -15,7 +15,7 @@ export async function chooseProviders(platform: Platform) {
 /** Everything that a module may ask for. Each module names the part that it needs. */
 export async function openServices(platform: Platform) {
   return Object.assign(platform, await chooseProviders(platform), {
-    carriers: rateTableQuotes(platform),
+    carriers: rateTableQuotes(),
     catalog: await openCatalog(platform),
   });
 }

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { byId, cents, id, instant, listOf, page, queryFlag, queryInt } from './fields';
 
-export const catalogErrors = {} as const;
-
 export const productsPerPage = 20;
 
 export const category = z.object({
@@ -118,6 +116,22 @@ export const catalogApi = {
     access: 'guest',
     params: z.object({ code: z.string().trim().min(1).max(64) }),
     response: product,
+  }),
+  getPicture: endpoint({
+    method: 'GET',
+    path: '/api/pictures/:id/:size',
+    summary: 'An uploaded picture',
+    access: 'guest',
+    params: byId.extend({ size: z.enum(['thumb', 'full']) }),
+    download: true,
+  }),
+  getIllustration: endpoint({
+    method: 'GET',
+    path: '/api/illustrations/:file',
+    summary: 'A built-in illustration',
+    access: 'guest',
+    params: z.object({ file: z.string().max(64) }),
+    download: true,
   }),
   lookUpProducts: endpoint({
     method: 'POST',

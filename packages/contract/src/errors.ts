@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { accountErrors } from './accounts';
-import { catalogErrors } from './catalog';
 import { invoiceErrors } from './invoices';
 import { orderErrors } from './orders';
 
@@ -17,7 +16,6 @@ export const errorStatuses = {
   internal: 500,
   unavailable: 503,
   ...accountErrors,
-  ...catalogErrors,
   ...invoiceErrors,
   ...orderErrors,
 } as const;

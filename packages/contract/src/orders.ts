@@ -207,6 +207,15 @@ export const ordersApi = {
     query: z.object({ since: queryInt(0, 1e9).default(0), wait: queryFlag.default(true) }),
     response: z.object({ events: z.array(orderEvent), order: order.nullable() }),
   }),
+  receiveGatewayNotice: endpoint({
+    method: 'POST',
+    path: '/api/webhooks/payments',
+    summary: "The payment gateway's signed notices",
+    access: 'guest',
+    rate: 'read',
+    upload: true,
+    maxBytes: 1024 * 1024,
+  }),
   cancelOrder: endpoint({
     method: 'POST',
     path: '/api/orders/:id/cancel',

@@ -1,3 +1,12 @@
-import type { Http, Platform } from '../platform';
+import { api } from '@ferreteria/contract';
+import { minuteMs } from '@ferreteria/domain';
+import { type Http, type Platform, transact } from '../platform';
+import type { Senders } from '../senders';
+import { deleteAccount, forgetClosedOrders } from './delete-account';
+import { registerDeletionPage } from './page';
 
-export function registerAccountDeletion(_http: Http, _deps: Platform) {}
+export async function registerAccountDeletion(http: Http, deps: Platform & Senders) {
+  http.route(api.deleteMe, ({ customer }) => deleteAccount(deps, customer.id));
+  await registerDeletionPage(http, deps);
+  await deps.jobs.every('forget-closed-orders', minuteMs, () => transact(deps.db, forgetClosedOrders));
+}

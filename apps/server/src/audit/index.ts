@@ -1,3 +1,59 @@
-import type { Http, Platform } from '../platform';
+import { adminApi } from '@ferreteria/contract/admin';
+import { fold } from '@ferreteria/domain';
+import { sql } from 'kysely';
+import { type Db, type Http, holdsWords, isoTime, type Platform, readPage } from '../platform';
 
-export function registerAudit(_http: Http, _deps: Platform) {}
+type Entry = {
+  by: { id: string; name: string };
+  action: string;
+  /** What staff know the thing by: a SKU, an order's number. Never a customer's data. */
+  subject: string;
+  before?: object;
+  after?: object;
+  now: number;
+};
+
+/** Records a change by staff, in the transaction that makes it. Fields that stayed the same are left out. */
+export async function audit(db: Db, { by, action, subject, before = {}, after = {}, now }: Entry) {
+  const changedIn = (side: object, other: object) =>
+    JSON.stringify(
+      Object.fromEntries(
+        Object.entries(side).filter(
+          ([field, value]) =>
+            field !== 'version' && JSON.stringify(value) !== JSON.stringify(Reflect.get(other, field)),
+        ),
+      ),
+    );
+  await db
+    .insertInto('audit')
+    .values({
+      staffId: by.id,
+      staffName: by.name,
+      action,
+      subject: subject.slice(0, 400),
+      before: changedIn(before, after),
+      after: changedIn(after, before),
+      searchText: fold(`${by.name} ${action} ${subject}`).slice(0, 1500),
+      at: now,
+    })
+    .execute();
+}
+
+export function registerAudit({ route }: Http, { db }: Platform) {
+  route(adminApi.listAudit, async ({ query }) => {
+    const all = db.selectFrom('audit').selectAll().orderBy('id', 'desc');
+    const { rows, total } = await readPage(
+      query.q ? all.where(holdsWords(sql.ref('searchText'), query.q)) : all,
+      query.page,
+    );
+    return {
+      total,
+      items: rows.map((row) => ({
+        ...row,
+        at: isoTime(row.at),
+        before: JSON.parse(row.before),
+        after: JSON.parse(row.after),
+      })),
+    };
+  });
+}

@@ -1,9 +1,9 @@
 import type { Command } from 'commander';
 import { listen } from '../app';
 import { demoCards, demoSignIns, seedDemo } from '../demo';
-import { firstRunLink } from '../first-run';
 import { type Config, isLoopback, openPlatform, readConfig, SetupError } from '../platform';
 import { openServices, type Services } from '../services';
+import { firstRunLink } from '../staff';
 
 const say = (line = '') => console.log(line);
 

@@ -45,6 +45,10 @@ const settings = z.object({
     "must list the proxies' IP addresses or ranges",
   ),
   RATE_LIMIT_ALLOW: addressList((entry) => isIP(entry) !== 0, 'must list IP addresses, separated by commas'),
+  CORS_ORIGINS: addressList(
+    (entry) => URL.canParse(entry),
+    'must list origins such as http://localhost:8081',
+  ),
   MIN_APP_VERSION: z
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0')

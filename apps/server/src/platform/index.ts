@@ -9,8 +9,8 @@ export {
   isMysql,
   type Tx,
 } from './database/connect';
-export { isDuplicate } from './database/failures';
-export { batchesOf, type Flag, flag, holdsWords, readPage } from './database/queries';
+export { isDuplicate, refuseDuplicate } from './database/failures';
+export { batchesOf, type Flag, flag, fromExcluded, holdsWords, readPage } from './database/queries';
 export type { Tables } from './database/tables';
 export { readSnapshot, transact } from './database/transactions';
 export { deleteFiles, readFile, type StoredFile, saveFile } from './files';
@@ -32,5 +32,5 @@ export { enqueue, type JobKind } from './jobs';
 export { createLog, describeError, type Log } from './log';
 export { appliedMigrations, migrate, migrations } from './migrations';
 export { openExistingPlatform, openPlatform, type Platform, type PlatformOptions } from './open';
-export { found, Refusal, SetupError } from './refusal';
+export { found, Refusal, requireVersion, SetupError } from './refusal';
 export { startWorker } from './workers';

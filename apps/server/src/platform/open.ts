@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Logger } from 'kysely';
+import { briefWaits } from './brief-waits';
 import { type Changes, followChanges } from './changes';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
@@ -23,6 +24,7 @@ export type Platform = {
   secret: Uint8Array;
   /** Where customers reach the shop, with no final slash; known once the server listens. */
   publicUrl: string;
+  waitBriefly: ReturnType<typeof briefWaits>['waitBriefly'];
   close(): Promise<void>;
 };
 
@@ -59,6 +61,7 @@ async function assemble(
   if (!installation) throw noStore();
   const jobs = createJobs({ db, clock, log });
   const changes = await followChanges(db, log);
+  const { waitBriefly, finish } = briefWaits(log);
   return {
     config,
     db,
@@ -70,8 +73,9 @@ async function assemble(
     demo: installation.mode === 'demo',
     secret: Buffer.from(installation.secret, 'base64url'),
     publicUrl: config.PUBLIC_URL ?? `http://localhost:${config.PORT}`,
+    waitBriefly,
     async close() {
-      await Promise.all([jobs.stop(), changes.stop()]);
+      await Promise.all([jobs.stop(), changes.stop(), finish()]);
       await db.destroy();
     },
   };

@@ -19,3 +19,9 @@ export function found<T>(value: T | null | undefined): T {
 
 /** Something that whoever runs the command can put right; it is printed without a stack. */
 export class SetupError extends Error {}
+
+/** A form that was opened before someone else's change must not overwrite it. */
+export function requireVersion<Row extends { version: number }>(row: Row, form: { version: number }): Row {
+  if (row.version !== form.version) throw new Refusal('stale_edit');
+  return row;
+}

@@ -1,3 +1,3 @@
-import type { Http, Platform } from '../platform';
-
-export function registerStore(_http: Http, _deps: Platform) {}
+export { readAllBranches, readBranches, saveBranch } from './branches';
+export { registerStore } from './routes';
+export { changeSettings, readSettings } from './settings';

@@ -1,5 +1,54 @@
+import { api } from '@ferreteria/contract';
+import { newId } from '../platform';
+import type { peopleOf } from './people';
 import type { RunningStore } from './server';
+import { branch } from './shelves';
 
-export function shoppingOf(_store: RunningStore) {
-  return {};
+type Item = { id: string; priceCents: number; qty?: number };
+
+export function shoppingOf(store: RunningStore & ReturnType<typeof peopleOf>) {
+  async function cardToken(number = '4242424242424242'): Promise<string> {
+    const tokens = { method: 'POST', path: '/gateway/tokens' };
+    return (await store.guest.call(tokens, { body: { number, expMonth: 12, expYear: 2099, cvc: '123' } }))
+      .token;
+  }
+
+  /** What the app would send: pickup at Centro by an approving card, unless told otherwise. */
+  async function orderRequest(
+    items: Item | Item[],
+    { pickup = 'Centro', card = undefined, shippingCents = 0, key = newId(), ...rest } = {},
+  ) {
+    const lines = [items]
+      .flat()
+      .map(({ id, priceCents, qty = 1 }) => ({ productId: id, qty, unitPriceCents: priceCents }));
+    const totalCents = lines.reduce((sum, line) => sum + line.qty * line.unitPriceCents, shippingCents);
+    const needsToken = rest.payment !== 'cash_voucher' && !rest.savedCardId;
+    const body = {
+      lines,
+      totalCents,
+      fulfilment: 'pickup',
+      branchId: branch(pickup),
+      payment: 'card',
+      cardToken: needsToken ? await cardToken(card) : undefined,
+      ...rest,
+    };
+    return { headers: { 'idempotency-key': key }, body };
+  }
+
+  return {
+    cardToken,
+    orderRequest,
+    async shopper(fields = {}) {
+      const customer = await store.customer(fields);
+      return {
+        ...customer,
+        buy: async (items: Item | Item[], options = {}) =>
+          customer.call(api.placeOrder, await orderRequest(items, options)),
+        tryToBuy: async (items: Item | Item[], options = {}) =>
+          customer.send(api.placeOrder, await orderRequest(items, options)),
+        order: ({ id }: { id: string }) => customer.call(api.getOrder, { params: { id } }),
+        cancel: ({ id }: { id: string }) => customer.call(api.cancelOrder, { params: { id } }),
+      };
+    },
+  };
 }

@@ -104,7 +104,10 @@ export const counterApi = {
     path: '/api/admin/orders/:id/cancel',
     summary: 'Cancel an order and refund what is left of it',
     access: 'orders.correct',
-    body: z.object({ reason: text(300) }),
+    body: z.object({
+      reason: text(300),
+      /** Goods that had left are back on the shelf. */ restock: z.boolean().default(false),
+    }),
   }),
   refundLine: endpoint({
     ...onOrder,

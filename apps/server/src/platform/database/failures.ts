@@ -1,3 +1,6 @@
+import type { AdminErrorCode } from '@ferreteria/contract/admin';
+import { Refusal } from '../refusal';
+
 export function failureCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
@@ -14,4 +17,11 @@ export function isUnreachable(error: unknown): boolean {
     ) ||
     (error instanceof Error && 'fatal' in error)
   );
+}
+
+/** For `.catch`: a unique key's violation becomes that field's refusal. */
+export function refuseDuplicate(code: AdminErrorCode, field: string) {
+  return (error: unknown): never => {
+    throw isDuplicate(error) ? new Refusal(code, { fields: { [field]: code } }) : error;
+  };
 }

@@ -39,3 +39,8 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
   ]);
   return { rows, total: counted.total };
 }
+
+/** For an upsert that overwrites each of the row's columns. */
+export function fromExcluded(row: object) {
+  return Object.fromEntries(Object.keys(row).map((column) => [column, sql.ref(`excluded.${column}`)]));
+}

@@ -69,6 +69,12 @@ export async function createServer({ config, log }: Platform): Promise<FastifyIn
     errorResponseBuilder: (_request, { max }) =>
       new Refusal('rate_limited', { message: `over ${max} requests a minute` }),
   });
+  if (config.CORS_ORIGINS.length > 0) {
+    await app.register(import('@fastify/cors'), {
+      origin: config.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
+  }
   await app.register(cookie, { hook: false });
   // A reply that fits one packet gains nothing from compression.
   await app.register(compress, {

@@ -1,0 +1,117 @@
+import { api, type Category, type Parsed, type Product, productsPerPage } from '@ferreteria/contract';
+import { illustrationUrl, pictureUrl } from '../pictures';
+import { found, type Http, isoTime } from '../platform';
+import type { Catalog } from './memory';
+import { pictureIds } from './products';
+import { type Listed, orderings, type Shelf } from './shelf';
+
+type Query = Parsed<typeof api.listProducts>['query'];
+
+export function categoryOf(shelf: Shelf, id: string): Category[] {
+  const row = shelf.categories().get(id);
+  if (!row) return [];
+  return [
+    {
+      id,
+      name: row.name,
+      parentId: row.parentId,
+      sort: row.sort,
+      iconUrl: illustrationUrl(row.drawing),
+      productCount: shelf.onSale(id).length,
+    },
+  ];
+}
+
+export const inMenuOrder = (a: Category, b: Category) =>
+  a.sort - b.sort || a.name.localeCompare(b.name, 'es');
+
+function filterOf(
+  shelf: Shelf,
+  { q, category, brand, minPriceCents, maxPriceCents, branch, inStock }: Partial<Query>,
+) {
+  const tests: ((product: Listed) => boolean)[] = [];
+  if (q && category)
+    tests.push(
+      ({ categoryId }) =>
+        categoryId === category || shelf.categories().get(categoryId)?.parentId === category,
+    );
+  if (brand) tests.push((product) => product.brand === brand);
+  if (minPriceCents) tests.push(({ priceCents }) => priceCents >= minPriceCents);
+  if (maxPriceCents) tests.push(({ priceCents }) => priceCents <= maxPriceCents);
+  const place = shelf.branchIds.indexOf(branch ?? '');
+  if (inStock) tests.push((product) => (branch ? (product.stock[place] ?? 0) : product.availableQty) > 0);
+  return tests.length > 0 ? (product: Listed) => tests.every((test) => test(product)) : undefined;
+}
+
+export function registerBrowsing({ route }: Http, catalog: Catalog) {
+  /** The first `limit` matches at least, in order. */
+  function find(query: Partial<Query>, limit: number) {
+    const shelf = catalog.shelf();
+    const filter = filterOf(shelf, query);
+    if (!query.q) {
+      const all = shelf.onSale(query.category, query.sort || 'name');
+      const products = filter ? all.filter(filter) : all;
+      return { products, total: products.length, approximate: false, categoryIds: [] };
+    }
+    const result = catalog.search(query.q, { filter, limit: query.sort ? Number.POSITIVE_INFINITY : limit });
+    if (!filter && query.page === 1 && (result.total === 0 || result.approximate))
+      catalog.reportMiss(query.q);
+    return query.sort ? { ...result, products: result.products.toSorted(orderings[query.sort]) } : result;
+  }
+
+  function detail(product: Listed | undefined): Product {
+    const listed = found(product?.active ? product : undefined);
+    const { description, categoryName, code, barcode, weightGrams, noParcel, active } = listed;
+    const imageUrls = listed.pictures
+      ? pictureIds(listed).map((id) => pictureUrl(id, 'full'))
+      : [listed.imageUrl];
+    return Object.assign(catalog.stocked(listed), {
+      description,
+      imageUrls,
+      categoryName,
+      code,
+      barcode,
+      weightGrams,
+      noParcel,
+      active,
+      updatedAt: isoTime(listed.updatedAt),
+    });
+  }
+
+  route(api.listCategories, () => {
+    const shelf = catalog.shelf();
+    return [...shelf.categories().keys()]
+      .flatMap((id) => categoryOf(shelf, id))
+      .filter(({ productCount }) => productCount > 0)
+      .sort(inMenuOrder);
+  });
+
+  route(api.listProducts, ({ query }) => {
+    const end = query.page * productsPerPage;
+    const { products, total, approximate, categoryIds } = find(query, end);
+    return {
+      categories: categoryIds.flatMap((id) => categoryOf(catalog.shelf(), id)),
+      items: products.slice(end - productsPerPage, end).map((product) => catalog.item(product, query.branch)),
+      total,
+      approximate,
+    };
+  });
+
+  route(api.listBrands, ({ query }) => {
+    const counts = new Map<string, number>();
+    for (const { brand } of find(query, Number.POSITIVE_INFINITY).products)
+      if (brand) counts.set(brand, (counts.get(brand) ?? 0) + 1);
+    return {
+      items: [...counts]
+        .map(([name, count]) => ({ name, count }))
+        .sort((a, b) => b.count - a.count)
+        .slice(0, 100),
+    };
+  });
+
+  route(api.getProduct, ({ params }) => detail(catalog.shelf().products.get(params.id)));
+  route(api.getProductByBarcode, ({ params }) => detail(catalog.shelf().withCode(params.code)));
+  route(api.lookUpProducts, ({ body }) => ({
+    items: [...new Set(body.productIds)].flatMap((id) => catalog.stockedById(id) ?? []),
+  }));
+}

@@ -1,0 +1,10 @@
+export type { Attempt, Card, Charge, ChargeRequest, PaymentGateway, PaymentSource } from './gateway';
+export {
+  addRefund,
+  changePayment,
+  changeRefund,
+  type Payment,
+  readPayment,
+  readRefund,
+  startPayment,
+} from './records';

@@ -36,7 +36,7 @@ const notice = /^<.*>$|\b(?:multimedia|imagen|audio|sticker|video) omitid[oa]|el
 const count = `(?:\\d+|una?|${[...numberWords.keys()].join('|')})`;
 const sizeUnits = [...units].filter(([, unit]) => !['m', 'kg', 'l'].includes(unit)).map(([word]) => word);
 const nextItem = new RegExp(
-  `(?:[,;] ?(?<!\\d,(?=\\d))(?:y )?| y )(?=${count} (?!(?:${sizeUnits.join('|')}|x|y|cuartos?|octavos?)\\b)[a-z]+(?:\\b(?<!\\b(?:m|kg|l|metros?|kilos?|litros?))| [a-z]))`,
+  `(?:[,;] ?(?<!\\d,(?=\\d))(?:y )?|(?<!(?:ei|e|u)nta) y )(?=${count} (?!(?:${sizeUnits.join('|')}|x|y|cuartos?|octavos?)\\b)[a-z]+(?:\\b(?<!\\b(?:m|kg|l|metros?|kilos?|litros?))| (?!y )[a-z]))`,
 );
 const startsWithCount = new RegExp(`^${count} `);
 

@@ -29,7 +29,8 @@ export function matchLine<P extends Product>(words: string, search: Search<P>) {
   // For 20 m of cable, the same cable by the metre is a better first offer than a roll of 100.
   if (ask.amount.unit === 'm' || ask.amount.unit === 'kg') {
     const fitting = candidates.findIndex(
-      ({ product, wastes }) => !wastes && product.categoryId === products[0]?.categoryId,
+      ({ product, wastes }) =>
+        !wastes && (candidates[0]?.isGuess || product.categoryId === products[0]?.categoryId),
     );
     if (fitting > 0) candidates.unshift(...candidates.splice(fitting, 1));
   }

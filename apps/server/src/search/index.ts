@@ -2,6 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { createCodes } from './codes';
 import { createLexicon } from './lexicon';
 import { createMatcher } from './matching';
+import { measureWords } from './packaging';
 import { createPostings } from './postings';
 import { productReader, type Searchable } from './product-terms';
 import { clausesOf } from './query';
@@ -56,6 +57,8 @@ export async function buildSearchIndex<P extends Searchable>(
   { synonyms }: { synonyms: readonly Synonym[] },
 ): Promise<SearchIndex<P>> {
   const lexicon = createLexicon();
+  // Known words are never taken for slips: "rollo" must not become "rojo" in a store without rolls.
+  for (const word of measureWords) lexicon.learn(word);
   const postings = createPostings();
   const brands = new Set<string>();
   const language = { lexicon, postings, brands, thesaurus: createThesaurus(lexicon, synonyms) };
@@ -69,7 +72,7 @@ export async function buildSearchIndex<P extends Searchable>(
 
   function resize(family: Family, by: number) {
     family.size += by;
-    family.rarity = 3 / Math.log2(family.size + 2);
+    family.rarity = 5 / Math.log2(family.size + 2);
   }
 
   function remove(id: string) {

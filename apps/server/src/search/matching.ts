@@ -6,7 +6,7 @@ import type { Clause, Reading } from './query';
 const subjectCosts = [0, 12, 13, 14, 14.5, 15, 15.5, 16, 16.5, 7, 18, 9, 17, 0, 2.5, 3, 0.4];
 const wordCosts = [0.5, 0, 0.3, 0.6, 0.9, 1.2, 1.4, 1.6, 1.8, 0, 0.8, 0, 4, 0, 2.5, 3, 0.4];
 const otherThingCost = 4;
-const optionalBonus = 1;
+
 /** How much meeting a clause counts when no product meets them all. */
 const weights = { subject: 4, word: 2, size: 2, optional: 0 };
 const thingWeight = 3;
@@ -91,7 +91,7 @@ export function createMatcher(postings: Postings, isLive: (slot: number) => bool
       const slots = meet(readings, kind === 'subject');
       const weight = weights[kind];
       for (const slot of slots) {
-        costs[slot] = (costs[slot] ?? 0) + (weight ? (best[slot] ?? 0) : -optionalBonus);
+        costs[slot] = (costs[slot] ?? 0) + (best[slot] ?? 0);
         met[slot] = (met[slot] ?? 0) + weight;
         best[slot] = unset;
       }

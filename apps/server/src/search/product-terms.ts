@@ -1,6 +1,6 @@
 import { setWords, thingAt } from './packaging';
 import { isFiller, plainText, type Token, tokensOf } from './tokens';
-import { numberTerm, sizeTerm } from './units';
+import { numberTerm, pairTerm, sizeTerm } from './units';
 
 /** The part that a term plays in a product. `detail` to `detail + lastDetail` count the words after the thing. */
 export const role = {
@@ -65,6 +65,8 @@ export function productReader(learn: (word: string) => string) {
               : role.size;
         add(numberTerm(token.value), part);
         add(sizeTerm(token), part);
+        const side = tokens[at - 1] === 'x' || tokens[at - 1] === 'a' ? tokens[at - 2] : undefined;
+        if (typeof side === 'object') add(pairTerm(side, token), role.size);
         // An elbow's angle comes before its size.
         sized ||= !isPackSize && token.unit !== 'deg';
       } else if (token === 'para' || token === 'p') fits = true;
@@ -98,6 +100,7 @@ export function productReader(learn: (word: string) => string) {
       (sparePart.test(text) || categoryTerms.includes(learn('refacciones')) ? 6 : 0) +
       (isSet ? 2.5 : 0) +
       (tokens[start - 1] === 'mini' ? 1 : 0) +
+      (start > 0 ? 0.3 : 0) +
       (categoryTerms.includes(thing) ? 0 : 0.6) +
       Math.min(
         tokens.slice(start).filter((token) => typeof token === 'object' || !isFiller(token)).length,

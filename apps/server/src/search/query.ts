@@ -5,7 +5,7 @@ import type { Postings } from './postings';
 import { otherGender } from './spelling';
 import type { Thesaurus } from './thesaurus';
 import { isFiller, plainText, type Token, tokensOf } from './tokens';
-import { conversionsOf, nominalTwinsOf, numberTerm, type Size, sizeTerm } from './units';
+import { conversionsOf, nominalTwinsOf, numberTerm, pairTerm, type Size, sizeTerm } from './units';
 
 /** One way to understand some typed words: terms that a product must all hold, and how far-fetched that is. */
 export type Reading = {
@@ -14,7 +14,7 @@ export type Reading = {
   /** A stand-in for the typed noun, which means nothing further on in a name. */
   isNoun?: boolean;
 };
-/** One demand of a search, met by any of its readings. The `subject` names what is wanted. */
+/** One demand of a search, met by any of its readings. The `subject` names what is wanted; an `optional` one only ranks. */
 export type Clause = { kind: 'subject' | 'word' | 'size' | 'optional'; readings: Reading[] };
 
 export type Language = {
@@ -27,6 +27,8 @@ export type Language = {
 const maxTokens = 16;
 const longestPhrase = 5;
 const maxGuesses = 12;
+const meaningCost = 0.8;
+const rankCost = (rank: number) => Math.min(rank, 4) * 2;
 
 const reading = (term: string, cost: number): Reading => ({ terms: [term], cost });
 
@@ -51,10 +53,16 @@ function meaningsOf({ thesaurus, postings }: Language, terms: readonly string[],
   const phrase = terms.join(' ');
   const meanings = (thesaurus.get(phrase) ?? []).map((terms, rank) => ({
     terms,
-    cost: cost + 0.8 + Math.min(rank, 4) * 2,
+    cost: cost + meaningCost + rankCost(rank),
     isNoun: terms.length === 1 && postings.thingCount(terms.join()) * 4 > postings.count(terms.join()),
   }));
-  return [{ terms, cost }, ...meanings.filter(({ terms }) => terms.join(' ') !== phrase)];
+  const isLiteral = (meaning: Reading) => meaning.terms.join(' ') === phrase;
+  // A phrase listed among its own meanings takes that place: a bare "codo" is first a "codo 90".
+  const rank = Math.max(meanings.findIndex(isLiteral), 0);
+  return [
+    { terms, cost: cost + rankCost(rank) + (rank && meaningCost) },
+    ...meanings.filter((meaning) => !isLiteral(meaning)),
+  ];
 }
 
 const isKnown = ({ postings, thesaurus }: Language, term: string) =>
@@ -146,22 +154,30 @@ function withSlipMended(language: Language, token: Token): Token {
 export function clausesOf(language: Language, query: string): Clause[] {
   const typed = tokensOf(withSizesInFigures(plainText(query))).slice(0, maxTokens);
   const meant = typed.filter((token) => typeof token === 'object' || !isFiller(token));
-  const tokens = (meant.length > 0 ? meant : typed).map((token) => withSlipMended(language, token));
+  const unmended = meant.length > 0 ? meant : typed;
+  const tokens = unmended.map((token) => withSlipMended(language, token));
   const clauses: Clause[] = [];
   let hasSubject = false;
 
   for (let at = 0; at < tokens.length; ) {
     const token = tokens[at] ?? '';
-    const phrase = phraseAt(language, tokens.slice(at, at + longestPhrase));
+    const phraseIn = (run: Token[]) => phraseAt(language, run.slice(at, at + longestPhrase));
+    const phrase =
+      phraseIn(unmended) ??
+      (tokens.some((token, at) => token !== unmended[at]) ? phraseIn(tokens) : undefined);
     at += phrase?.length ?? 1;
     if (typeof token === 'object') {
       clauses.push({ kind: 'size', readings: phrase?.readings ?? sizeReadings(token) });
+      const next = tokens[at];
+      if (typeof next === 'object')
+        clauses.push({ kind: 'optional', readings: [reading(pairTerm(token, next), -3)] });
       continue;
     }
     const readings = phrase?.readings ?? wordReadings(language, token, at === tokens.length);
     const wraps = !phrase && !hasSubject && tokens.slice(at).some((later) => typeof later === 'string');
     const isBrand = language.brands.has(readings[0]?.terms.join(' ') ?? '');
-    if (wraps && measureWords.has(token)) clauses.push({ kind: 'optional', readings });
+    if (wraps && measureWords.has(token))
+      clauses.push({ kind: 'optional', readings: [reading(language.lexicon.termOf(token), -1)] });
     else if (hasSubject || isBrand || (wraps && setWords.has(token)))
       clauses.push({ kind: 'word', readings });
     else {

@@ -67,3 +67,5 @@ export function nominalTwinsOf({ value, unit }: Size): Size[] {
 /** A number whatever its unit. */
 export const numberTerm = (value: number) => `#${Math.round(value * 1e4) / 1e4}`;
 export const sizeTerm = ({ value, unit }: Size) => `${numberTerm(value)}:${unit}`;
+/** Two numbers in a row, which tells 2 x 4 from 4 x 2 and from 4 x 4. */
+export const pairTerm = (first: Size, second: Size) => numberTerm(first.value) + numberTerm(second.value);

@@ -24,12 +24,10 @@ export function missRecorder({ db, clock, log }: Platform) {
         .insertInto('missed_searches')
         .values(rows)
         .onConflict((conflict) =>
-          conflict
-            .column('phrase')
-            .doUpdateSet({
-              count: sql`${sql.ref('missed_searches.count')} + ${sql.ref('excluded.count')}`,
-              lastAt: now,
-            }),
+          conflict.column('phrase').doUpdateSet({
+            count: sql`${sql.ref('missed_searches.count')} + ${sql.ref('excluded.count')}`,
+            lastAt: now,
+          }),
         )
         .execute();
       await tx

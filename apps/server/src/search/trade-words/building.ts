@@ -6,11 +6,16 @@ tornillo para madera, tirafondo, chilillo > pija madera, pija multiusos, pija
 tornillo para tablaroca, pija para tablaroca > pija tablaroca, pija tabla roca, pija panel, pija yeso, pija multiusos
 tornillo autoperforante, pija autoperforante, autotaladrante, autorroscante, pija autotaladrante > pija punta broca, pija autoperforante, pija lamina
 tornillo hexagonal, perno > tornillo hexagonal, tornillo maquina, tornillo grado
-rondana = arandela
+rondana > rondana plana, arandela plana, rondana, arandela
+arandela > arandela plana, rondana plana, arandela, rondana
+tuerca > tuerca hexagonal, tuerca
+clavo > clavo estandar, clavo
+cemento > cemento portland, cemento
 guasa, huasa, roldana > arandela, rondana
 tuerca mariposa > tuerca mariposa, mariposa
 esparrago, varilla sin fin > varilla roscada
-taquete, tarugo, chazo, ramplug, taco > taquete
+taquete > taquete plastico, taquete
+tarugo, chazo, ramplug, taco > taquete
 ancla de expansion, taquete expansivo > taquete expansivo, taquete expansion, taquete arpon
 armella, cancamo, hembrilla > armella
 clavo para cemento, clavo de acero, clavo para pared > clavo concreto
@@ -76,7 +81,7 @@ masking, maskin, masquin, masking tape, cinta de pintor, cinta de papel, cinta d
 cinta canela, diurex, cinta transparente, cinta para cajas > cinta canela, cinta empaque, cinta transparente
 cinta gris, cinta plateada, cinta americana > cinta ducto
 playo, emplaye, vitafilm, pelicula stretch > pelicula estirable, plastico emplayar, pelicula emplayar, plastiprotector
-silicon = silicona
+silicon, silicona > silicon, silicona, sellador silicon
 pegamento = adhesivo
 resistol, cola blanca, pegamento para madera > pegamento blanco, adhesivo blanco, pegamento
 resistol 5000, pegamento amarillo > pegamento contacto, adhesivo contacto, cemento contacto

@@ -6,7 +6,8 @@ import { utilities } from './utilities';
 
 /**
  * One entry a line. `a = b = c` are names of one thing. `a, b > c, d` says that whoever types a or b wants c, or
- * else d, and not the other way round. Accents, plurals and words such as "de" and "para" make no difference.
+ * else d, and not the other way round. A phrase that is listed among its own meanings ranks in that place.
+ * Accents, plurals and words such as "de" and "para" make no difference.
  */
 function entriesOf(line: string) {
   const [typed = '', means] = line.split('>');

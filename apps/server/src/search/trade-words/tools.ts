@@ -46,7 +46,7 @@ escoplo > formon
 garlopa > cepillo carpintero
 sargento, prensa sargento > prensa barra, sargento, prensa
 morsa, prensa de banco > tornillo banco
-segueta > segueta, arco segueta
+segueta > segueta bimetalica, segueta, arco segueta
 sierra de mano, serrote > serrucho
 cuter, cutter, exacto, estilete, trincheta > cutter, cuter, navaja
 cortatubos = cortador de tubo
@@ -64,7 +64,9 @@ taladro de pilas, taladro de bateria > taladro inalambrico, rotomartillo inalamb
 taladro de banco > taladro piso, taladro columna
 rompedor, rompedora, demoledor, chipeador > martillo demoledor
 esmeriladora = amoladora
-esmeril, pulidor, pulidora, esmeril angular, radial, mini esmeril > esmeriladora, pulidora
+esmeril > esmeriladora, esmeril
+pulidor, pulidora, esmeril angular, radial, mini esmeril > esmeriladora, pulidora
+disco de corte > disco corte metal, disco corte
 caladora > sierra caladora
 ingleteadora, ingletadora > sierra inglete
 tronzadora > cortadora metales

@@ -10,6 +10,9 @@ pegamento cpvc > cemento cpvc
 pasta para soldar, fundente > pasta soldar, pasta fundente
 tubo = tuberia
 cano > tubo
+codo > codo 90, codo
+manguera > manguera armada, manguera reforzada, manguera
+valvula > valvula esfera, valvula
 tuboplus, termofusion > ppr, termofusion
 t, te > tee
 ye, i griega > yee
@@ -69,9 +72,11 @@ tanque de gas > cilindro gas, tanque gas
 pigtail, cola de cochino > pigtail, conector pigtail
 portapapel, papelera de bano > portarrollo, portarollo
 portarrollo = portarollo
-foco, bombilla, bombillo > lampara led bulbo, lampara led luz, lampara incandescente, lampara espiral, lampara
+foco > foco led, lampara led luz, lampara led bulbo, foco, lampara incandescente, lampara espiral, lampara
+bombilla, bombillo > foco, lampara led luz, lampara led bulbo, lampara
 foco ahorrador > lampara espiral, lampara fluorescente, lampara ahorradora, lampara led
 luminario = luminaria
+lampara > lampara, luminario, luminaria
 lampara de techo, plafon > plafon, luminario plafon, luminario techo, luminario sobreponer
 lampara de pared > arbotante
 lampara de mano, lampara de pilas, lampara sorda > linterna

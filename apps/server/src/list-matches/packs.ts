@@ -14,7 +14,7 @@ const manyPieces = 10;
 /** "m" for what is cut to length, "kg" for what is weighed out. */
 const looseUnit = ({ name, unit }: Sold) =>
   units.get(plainText(unit)) === 'pc' || !units.has(plainText(unit))
-    ? units.get(/^(?:metro|kilo|litro)\b/.exec(plainText(name))?.[0] ?? '')
+    ? units.get(/(?<=^|\bpor )(?:metro|kilo|litro)\b/.exec(plainText(name))?.[0] ?? '')
     : units.get(plainText(unit));
 
 function piecesIn(product: Sold): number | undefined {

@@ -1,8 +1,8 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { createCodes } from './codes';
 import { createLexicon } from './lexicon';
-import { createMatcher } from './matching';
-import { measureWords } from './packaging';
+import { createMatcher, type Matches } from './matching';
+import { measureWords, withoutContainer } from './packaging';
 import { createPostings } from './postings';
 import { productReader, type Searchable } from './product-terms';
 import { clausesOf } from './query';
@@ -97,8 +97,18 @@ export async function buildSearchIndex<P extends Searchable>(
     codes.add(product, slot);
   }
 
+  /** "Caja de herramientas" is a box, and "caja de pijas" is screws however they come. */
+  function matchesOf(query: string): Matches {
+    const matchesFor = (words: string) => match(clausesOf(language, words), entries.length);
+    const namesThing = ({ approximate, slots, isNamed }: Matches) => !approximate && slots.some(isNamed);
+    const contents = withoutContainer(query);
+    const meansContents =
+      contents !== query && !namesThing(matchesFor(query)) && namesThing(matchesFor(contents));
+    return matchesFor(meansContents ? contents : query);
+  }
+
   function byWords(query: string, { inStock, filter, limit }: SearchOptions<P>) {
-    const { slots, costs, approximate, isNamed } = match(clausesOf(language, query), entries.length);
+    const { slots, costs, approximate, isNamed } = matchesOf(query);
     const wanted = slots.filter((slot) => {
       const entry = entries[slot];
       if (!entry || (filter && !filter(entry.product))) return false;

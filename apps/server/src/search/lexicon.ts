@@ -36,6 +36,15 @@ export function createLexicon() {
     knows: (term: string) => words.has(term),
     wordOf: (term: string) => words.get(term) ?? term,
     termOf: (word: string) => terms.get(word) ?? termOf(word),
+    /** Known words that are this one cut short, as a till writes "DESARM" or "REFORZ". No Spanish word ends so. */
+    abbreviations(word: string): string[] {
+      const starts = Array.from({ length: Math.min(word.length, 12) - 5 }, (_, extra) =>
+        word.slice(0, 4 + extra),
+      );
+      return starts.flatMap(
+        (start) => (/[bcfgjmptv]$|[^t]ad$|[^aeiou][lnrsz]$|iz$/.test(start) && terms.get(start)) || [],
+      );
+    },
     completions: (start: string) => [
       ...new Set(formsOf(start).flatMap((form) => [...tree.atPrefix(form).values()])),
     ],

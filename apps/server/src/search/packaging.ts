@@ -12,6 +12,10 @@ export const measureWords = wordsOf(
 /** Products themselves, unless they come with something: "Caja para herramienta", "Caja con 100 pijas". */
 const containerWords = wordsOf('bolsa caja estuche bote cubeta lata tarro frasco tira display vitrolero');
 
+const leadingContainer = new RegExp(`^\\s*(?:${[...containerWords].join('|')})s? (?:de|con) `, 'i');
+/** "pintura" for "cubeta de pintura". */
+export const withoutContainer = (query: string) => query.replace(leadingContainer, '');
+
 const isAmount = (token: Token | undefined): token is Size =>
   typeof token === 'object' && ['', 'pc', 'm', 'kg', 'g', 'l', 'ml'].includes(token.unit);
 

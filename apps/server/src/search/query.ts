@@ -93,6 +93,8 @@ function wordReadings(language: Language, word: string, isLast: boolean): Readin
   const { lexicon, postings, thesaurus } = language;
   const term = lexicon.termOf(word);
   const readings = meaningsOf(language, [term], 0);
+  const shortened = lexicon.abbreviations(word).filter((short) => postings.count(short) > 0);
+  readings.push(...shortened.map((short) => ({ ...reading(short, 1), isNoun: true })));
   const other = otherGender(term);
   // Adjectives agree with their noun; a noun of the other gender is another thing, as "mango" and "manga".
   const agrees =
@@ -110,9 +112,12 @@ function wordReadings(language: Language, word: string, isLast: boolean): Readin
   }
   if (agrees && isKnown(language, other)) return readings;
   const completions = word.length > 2 || isLast ? lexicon.completions(word) : [];
-  if (completions.length > 0) return guessed(language, completions, 1);
+  if (completions.length > 0) return [...readings, ...guessed(language, completions, 1)];
   const corrections = /\d/.test(word) ? [] : lexicon.corrections(word);
-  return corrections.length > 0 ? guessed(language, corrections, 1) : splitReadings(language, word);
+  return [
+    ...readings,
+    ...(corrections.length > 0 ? guessed(language, corrections, 1) : splitReadings(language, word)),
+  ];
 }
 
 /** The longest run of tokens that the vocabulary knows as a phrase, or the catalog as one word. */
@@ -175,7 +180,9 @@ export function clausesOf(language: Language, query: string): Clause[] {
     }
     const readings = phrase?.readings ?? wordReadings(language, token, at === tokens.length);
     const wraps = !phrase && !hasSubject && tokens.slice(at).some((later) => typeof later === 'string');
-    const isBrand = language.brands.has(readings[0]?.terms.join(' ') ?? '');
+    const isBrand = language.brands.has(
+      readings.find(({ terms }) => terms.every(language.postings.count))?.terms.join(' ') ?? '-',
+    );
     if (wraps && measureWords.has(token))
       clauses.push({ kind: 'optional', readings: [reading(language.lexicon.termOf(token), -1)] });
     else if (hasSubject || isBrand || (wraps && setWords.has(token)))

@@ -1,7 +1,7 @@
 import type { Lexicon } from './lexicon';
 import { isFiller, plainText, tokensOf } from './tokens';
 import { tradeWords } from './trade-words';
-import { numberTerm } from './units';
+import { numberTerm, sizeTerm } from './units';
 
 /** `means` lists the catalog's words for `phrase`, likeliest first, separated by commas. */
 export type Synonym = { phrase: string; means: string };
@@ -9,9 +9,10 @@ export type Thesaurus = ReadonlyMap<string, readonly (readonly string[])[]>;
 
 /** From a phrase's terms, joined by spaces, to the terms of each meaning. Staff's meanings come first. */
 export function createThesaurus(lexicon: Lexicon, taught: readonly Synonym[]): Thesaurus {
-  const termsOf = (phrase: string) =>
+  const termsOf = (phrase: string, keepsUnits = false) =>
     tokensOf(plainText(phrase)).flatMap((token) => {
-      if (typeof token === 'object') return numberTerm(token.value);
+      if (typeof token === 'object')
+        return keepsUnits && token.unit ? sizeTerm(token) : numberTerm(token.value);
       return isFiller(token) ? [] : lexicon.learn(token);
     });
 
@@ -20,7 +21,7 @@ export function createThesaurus(lexicon: Lexicon, taught: readonly Synonym[]): T
     const key = termsOf(phrase).join(' ');
     const meanings = means
       .split(',')
-      .map(termsOf)
+      .map((meaning) => termsOf(meaning, true))
       .filter((terms) => terms.length > 0);
     if (key) thesaurus.set(key, [...(thesaurus.get(key) ?? []), ...meanings]);
   }

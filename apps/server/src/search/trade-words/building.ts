@@ -10,7 +10,7 @@ rondana > rondana plana, arandela plana, rondana, arandela
 arandela > arandela plana, rondana plana, arandela, rondana
 tuerca > tuerca hexagonal, tuerca
 clavo > clavo estandar, clavo
-cemento > cemento portland, cemento
+cemento > cemento gris, cemento portland, cemento
 guasa, huasa, roldana > arandela, rondana
 tuerca mariposa > tuerca mariposa, mariposa
 esparrago, varilla sin fin > varilla roscada
@@ -91,7 +91,8 @@ sikaflex > sellador poliuretano
 espuma expansiva, espuma de poliuretano > espuma expansiva, espuma poliuretano, espuma expandible
 loctite, trabador de roscas > fijador roscas, fijador
 trapeador, mechudo, mopa, fregona > trapeador, mop
-cubeta, balde, tina > cubeta
+balde, tina > cubeta
+galon > 1 gal, 4 l, 3.785 l, 3.78 l
 trapo > franela, jerga, estopa, toalla microfibra
 basurero, cesto, bote de basura > bote basura, cesto
 anaquel, estanteria, rack > estante, anaquel

@@ -32,6 +32,7 @@ pinza de pico de loro, pico de loro > pinza extension
 pinza ponchadora, ponchadora, crimpadora > pinza ponchadora, pinza ponchar, pinza terminales
 pelacables, pelador de cable, pela cables > pinza pelacables, pinza pela cable, pelador cable
 cizalla, corta candados, napoleon > cortapernos
+martillo > martillo una, martillo
 marro = mazo
 almadana, almadena, combo de albanil, maceta de albanil > marro
 martillo de goma, martillo de hule, mazo de goma > mazo hule, martillo hule, mazo goma

@@ -72,7 +72,7 @@ tanque de gas > cilindro gas, tanque gas
 pigtail, cola de cochino > pigtail, conector pigtail
 portapapel, papelera de bano > portarrollo, portarollo
 portarrollo = portarollo
-foco > foco led, lampara led luz, lampara led bulbo, foco, lampara incandescente, lampara espiral, lampara
+foco > foco led, lampara led bulbo luz, lampara led luz, foco, lampara incandescente, lampara espiral, lampara
 bombilla, bombillo > foco, lampara led luz, lampara led bulbo, lampara
 foco ahorrador > lampara espiral, lampara fluorescente, lampara ahorradora, lampara led
 luminario = luminaria
@@ -88,7 +88,8 @@ luz blanca, luz fria > luz dia, luz fria, luz blanca
 luz amarilla > luz calida
 balastra = balastro
 socket, soquet, soquete, soket, portafoco, porta foco, base para foco > portalampara, socket
-apagador, switch, suich > interruptor sencillo, interruptor 3 vias, placa interruptor, interruptor
+apagador > apagador sencillo, interruptor sencillo, apagador, interruptor 3 vias, placa interruptor, interruptor
+switch, suich > apagador, interruptor sencillo, interruptor
 apagador sencillo > interruptor sencillo, placa interruptor
 apagador de escalera, interruptor de escalera, apagador de 3 vias > interruptor escalera, interruptor 3 vias, apagador 3 vias
 apagador doble > interruptor duplex, interruptor doble, placa 2 interruptores
@@ -108,6 +109,7 @@ base de medidor, base para medidor de luz > base watthorimetro, base medidor, ba
 varilla de tierra, varilla copperweld > varilla tierra, varilla cobrizada
 cable de luz, cable electrico, alambre electrico, cable de cobre > cable thw, cable thhw, cable awg, alambre thw
 thw = thhw
+cable > cable thw, cable thhw, cable
 cable pot, cable duplex, cordon duplex > cable duplex, cordon duplex, cable pot
 cable de red, cable de internet, cable ethernet > cable utp, cable red
 cable de tele, cable de antena > cable coaxial

@@ -19,7 +19,7 @@ const greeting = oneOf(
   `hola, buen[oa]s? (?:dias?|tardes|noches), buen dia, buenas, que tal, que onda, hello, hi, good (?:morning|afternoon)`,
 );
 const courtesy = oneOf(
-  `(?:muchas |mil )?gracias, por ?favor, porfa(?:vor|s)?, x ?fa(?:vor)?, pls, please, thanks, thank you, saludos, urge, urgente, es todo, eso es todo, seria todo, nada mas, ok, (?:para|pa) (?:hoy|manana)`,
+  `(?:muchas |mil )?gracias, por ?favor, porfa(?:vor|s)?, x ?fa(?:vor)?, pls, please, thanks, thank you, saludos, urge, urgente, es todo, eso es todo, seria todo, nada mas, ok, (?:para|pa) (?:hoy|manana|la obra)`,
 );
 const request = oneOf(`
   oye, oiga, disculpe, don \\w+, jefe, maestro, compa, amigo, inge, y, tambien, ademas, ah, and, also,
@@ -31,6 +31,7 @@ const opening = new RegExp(`^(?:(?:${greeting}|${courtesy}|${request})\\b[ ,.:;]
 const closing = new RegExp(`(?:[ ,.]+${courtesy})+$`);
 const isGreeting = new RegExp(`^(?:${greeting}|${courtesy})\\b(?:[ ,]+[a-z]+){0,3}$`);
 const asks = new RegExp(`\\b${request}\\b`);
+const talk = /^(?:ahi|aqui|cuanto|cuando|donde|a que|que|quedo|paso|voy|me|nos|le|se|lo|si|ya|es|esta)\b\D*$/;
 const notice = /^<.*>$|\b(?:multimedia|imagen|audio|sticker|video) omitid[oa]|elimin\w+ este mensaje/;
 
 const count = `(?:\\d+|una?|${[...numberWords.keys()].join('|')})`;
@@ -38,6 +39,7 @@ const sizeUnits = [...units].filter(([, unit]) => !['m', 'kg', 'l'].includes(uni
 const nextItem = new RegExp(
   `(?:[,;] ?(?<!\\d,(?=\\d))(?:y )?|(?<!(?:ei|e|u)nta) y )(?=${count} (?!(?:${sizeUnits.join('|')}|x|y|cuartos?|octavos?)\\b)[a-z]+(?:\\b(?<!\\b(?:m|kg|l|metros?|kilos?|litros?))| (?!y )[a-z]))`,
 );
+const holdsCount = new RegExp(`\\b${count}\\b`);
 const startsWithCount = new RegExp(`^${count} `);
 
 /** "1 - codo", "2 - tee", "3 - cople" count the lines; "10 - codos" counts elbows. */
@@ -68,7 +70,7 @@ export function itemsOf(pasted: string): { text: string; words: string }[] {
       .replace(/[ .,;]+$/, '')
       .replace(opening, '')
       .replace(closing, '');
-    if (!/[a-z]{2}|\d{4}/.test(words)) return [];
+    if (!/[a-z]{2}|\d{4}/.test(words) || (talk.test(words) && !holdsCount.test(words))) return [];
     const parts = startsWithCount.test(words) ? words.split(nextItem) : [words];
     return parts.map((part) => ({
       text: parts.length > 1 ? part : (lines[place] ?? ''),

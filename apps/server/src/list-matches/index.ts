@@ -2,11 +2,12 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { api, type MatchedLine } from '@ferreteria/contract';
 import { maxCartLines } from '@ferreteria/domain';
 import type { Catalog } from '../catalog';
-import { batchesOf, type Http, Refusal } from '../platform';
+import { type Http, Refusal } from '../platform';
 import { itemsOf } from './chat';
 import { matchLine } from './match-line';
 
-const linesPerBreath = 20;
+/** How long a list may keep other requests waiting. */
+const sliceMs = 5;
 
 export function registerListMatches({ route }: Http, { catalog }: { catalog: Catalog }) {
   route(api.matchList, async ({ body }) => {
@@ -16,17 +17,18 @@ export function registerListMatches({ route }: Http, { catalog }: { catalog: Cat
       throw new Refusal('invalid_request', { message, fields: { text: 'too_long' } });
     }
     const lines: MatchedLine[] = [];
-    for (const batch of batchesOf(items, linesPerBreath)) {
-      for (const { text, words } of batch) {
-        const line = matchLine(words, (query, limit) => catalog.search(query, { limit }));
-        const candidates = line.candidates.map(({ product, qty, packSize }) => ({
-          ...catalog.item(product, body.branch),
-          qty,
-          packSize,
-        }));
-        lines.push({ ...line, text, candidates });
-      }
+    let breathedAt = performance.now();
+    for (const { text, words } of items) {
+      const line = matchLine(words, (query, limit) => catalog.search(query, { limit }));
+      const candidates = line.candidates.map(({ product, qty, packSize }) => ({
+        ...catalog.item(product, body.branch),
+        qty,
+        packSize,
+      }));
+      lines.push({ ...line, text, candidates });
+      if (performance.now() - breathedAt < sliceMs) continue;
       await breathe();
+      breathedAt = performance.now();
     }
     return { lines };
   });

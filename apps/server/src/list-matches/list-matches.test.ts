@@ -49,7 +49,7 @@ test.each([
 test('greetings, headings and chat notices ask for nothing', () => {
   expect(
     read(
-      'Hola, buenos días\nme manda lo siguiente\nPlomería:\n<Multimedia omitido>\n8:15 a. m.\n---\n¡Gracias!',
+      'Hola, buenos días\nme manda lo siguiente\nPlomería:\n<Multimedia omitido>\n8:15 a. m.\n---\n¿Cuánto sería?\nQuedo pendiente\n¡Gracias!',
     ),
   ).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { type Size, units } from './units';
 export type Token = string | Size;
 
 const fillers = new Set(
-  'de del para p con c el la los las un una unos unas y o e en a al x por tipo marca no num numero n the for of with and to'.split(
+  'de d del para pa p con c el la los las un una unos unas y o e en a al x por tipo marca no num numero n the for of with and to'.split(
     ' ',
   ),
 );

@@ -77,6 +77,7 @@ resanador = masilla = plaste
 rodillo para pintar, rodillo de pintura > rodillo
 pincel > pincel, brocha
 bandeja de pintura > charola
+charola > charola pintura, charola pintar, charola rodillo, charola
 masking, maskin, masquin, masking tape, cinta de pintor, cinta de papel, cinta de enmascarar > masking, cinta masking, cinta enmascarar
 cinta canela, diurex, cinta transparente, cinta para cajas > cinta canela, cinta empaque, cinta transparente
 cinta gris, cinta plateada, cinta americana > cinta ducto

@@ -102,7 +102,8 @@ ladron, regleta, barra de contactos, multitoma, zapatilla > multicontacto
 regulador de picos, cortapicos > supresor picos, multicontacto supresor
 alargador, extension de luz > extension electrica, extension domestica, extension
 extension electrica > extension domestica, extension uso rudo, extension reforzada
-pastilla, breaker, brake, breque, termomagnetico, disyuntor, pastilla termica, pastilla termomagnetica > interruptor termomagnetico
+pastilla > pastilla, interruptor termomagnetico, interruptor 1 polo, interruptor polos
+breaker, brake, breque, termomagnetico, disyuntor, pastilla termica, pastilla termomagnetica > interruptor termomagnetico
 caja de pastillas, caja de breakers, tablero electrico > centro carga
 switch de cuchillas, caja de fusibles > interruptor seguridad, interruptor cuchillas
 base de medidor, base para medidor de luz > base watthorimetro, base medidor, base socket

@@ -41,3 +41,9 @@ export function instantOf(date: string, time: string, timeZone: string): number 
 export function addDays(date: string, days: number): string {
   return new Date(Date.parse(date) + days * dayMs).toISOString().slice(0, 10);
 }
+
+/** The instants at which a month, written YYYY-MM, and the next one start in a zone. */
+export function monthSpan(month: string, timeZone: string) {
+  const start = (date: string) => instantOf(`${date.slice(0, 7)}-01`, '00:00', timeZone);
+  return { from: start(month), until: start(addDays(`${month}-01`, 31)) };
+}

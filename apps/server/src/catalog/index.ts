@@ -14,6 +14,7 @@ export {
   readCart,
   saveProducts,
   skuKey,
+  sumByProduct,
 } from './products';
 
 export function registerCatalog(http: Http, deps: Platform & { catalog: Catalog }) {

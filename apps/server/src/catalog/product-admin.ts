@@ -93,15 +93,7 @@ export function registerProductAdmin(
     const matches = [
       ...(sale === 'off' ? [] : shelf.onSale(category, 'name')),
       ...(sale === 'on' ? [] : offSale.sort(orderings.name)),
-    ].filter((product) =>
-      words.every(
-        (word) =>
-          product.sortName.includes(word) ||
-          `${product.sku} ${product.brand} ${product.code ?? ''} ${product.barcode ?? ''}`
-            .toLowerCase()
-            .includes(word),
-      ),
-    );
+    ].filter((product) => words.every((word) => product.foldedText.includes(word)));
     return { total: matches.length, items: matches.slice((page - 1) * rowsPerPage, page * rowsPerPage) };
   });
 

@@ -82,12 +82,17 @@ export function inherited(row: ProductRow, categories: Categories) {
   };
 }
 
+export function sumByProduct(wanted: readonly { productId: string; qty: number }[]) {
+  const quantities = new Map<string, number>();
+  for (const { productId, qty } of wanted) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+  return quantities;
+}
+
 export type CartLine = Awaited<ReturnType<typeof readCart>>[number];
 
 /** A cart at the database's prices, with repeated products summed and those off sale left out. */
 export async function readCart(db: Db, wanted: readonly { productId: string; qty: number }[]) {
-  const quantities = new Map<string, number>();
-  for (const { productId, qty } of wanted) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+  const quantities = sumByProduct(wanted);
   const rows = await db
     .selectFrom('products')
     .selectAll()

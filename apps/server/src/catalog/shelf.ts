@@ -31,14 +31,16 @@ function listed(row: ProductRow, categories: Categories, branchCount: number) {
     installmentEligible,
     noParcel,
     active: row.active === 1,
-    sortName: fold(row.name),
+    /** What staff's search looks in. The name comes first, so it also sorts by name. */
+    foldedText: [fold(row.name), fold(`${row.sku} ${row.brand} ${row.code ?? ''} ${row.barcode ?? ''}`)].join(
+      '\n',
+    ),
     stock: new Array<number>(branchCount).fill(0),
     availableQty: 0,
   };
 }
 
-const byName = (a: Listed, b: Listed) =>
-  a.sortName === b.sortName ? (a.id < b.id ? -1 : 1) : a.sortName < b.sortName ? -1 : 1;
+const byName = (a: Listed, b: Listed) => (a.foldedText < b.foldedText ? -1 : 1);
 
 export const orderings = {
   name: byName,

@@ -1,4 +1,11 @@
 import type { Http, Platform } from '../platform';
+import { registerCustomerRoutes } from './customer-routes';
+import { registerStaffRoutes } from './staff-routes';
 
-export function registerInvoices(_http: Http, _deps: Platform) {}
-export { forgetInvoices, requestInvoice } from './records';
+export { paymentFormOf } from './concepts';
+export { forgetInvoices, requestInvoice, taxDataOf } from './records';
+
+export function registerInvoices(http: Http, platform: Platform) {
+  registerCustomerRoutes(http, platform);
+  registerStaffRoutes(http, platform);
+}

@@ -1,11 +1,11 @@
 import type { TaxData } from '@ferreteria/contract';
-import { addDays, instantOf, localTime } from '@ferreteria/domain';
-import type { Db } from '../platform';
+import { localTime, monthSpan } from '@ferreteria/domain';
+import { type ExpressionBuilder, sql } from 'kysely';
+import type { Db, Tables } from '../platform';
 
 /** An invoice is due by the end of the month in which it was asked for. */
 function endOfMonth(now: number, timeZone: string): number {
-  const nextMonth = addDays(`${localTime(now, timeZone).date.slice(0, 8)}01`, 31).slice(0, 8);
-  return instantOf(`${nextMonth}01`, '00:00', timeZone) - 1;
+  return monthSpan(localTime(now, timeZone).date.slice(0, 7), timeZone).until - 1;
 }
 
 /** Also starts over a failed invoice with corrected data. */
@@ -24,4 +24,21 @@ export async function requestInvoice(
 /** Tax law makes the store keep issued invoices; the tax data of the others goes. */
 export async function forgetInvoices(tx: Db, orderIds: readonly string[]) {
   await tx.deleteFrom('invoices').where('orderId', 'in', orderIds).where('status', '!=', 'issued').execute();
+}
+
+export const invoiceFileId = (orderId: string, kind: 'xml' | 'pdf') => `invoice-${orderId}-${kind}`;
+
+export const taxDataOf = (row: { taxData: string }): TaxData => JSON.parse(row.taxData);
+
+export function readInvoice(db: Db, orderId: string) {
+  return db.selectFrom('invoices').selectAll().where('orderId', '=', orderId).executeTakeFirst();
+}
+
+/** What is left of a sale to invoice: its total less its refunds, and nothing while it is unpaid or once it is cancelled. */
+export function netCents(eb: ExpressionBuilder<Tables, 'orders'>) {
+  const refunded = eb
+    .selectFrom('refunds')
+    .select(sql<number>`coalesce(sum(${sql.ref('amountCents')}), 0)`.as('cents'))
+    .whereRef('refunds.orderId', '=', 'orders.id');
+  return sql<number>`case when ${eb('orders.state', 'in', ['awaiting_payment', 'cancelled'])} then 0 else ${eb.ref('orders.totalCents')} - ${refunded} end`;
 }

@@ -1,7 +1,11 @@
-import type { Db, Http, Platform } from '../platform';
+import type { Catalog } from '../catalog';
+import type { Http, Platform } from '../platform';
+import { registerLists } from './lists';
+import { registerUsualProducts } from './usual-products';
 
-export function registerJobLists(_http: Http, _deps: Platform) {}
+export { forgetJobLists } from './lists';
 
-export async function forgetJobLists(tx: Db, customerId: string) {
-  await tx.deleteFrom('job_lists').where('customerId', '=', customerId).execute();
+export function registerJobLists(http: Http, deps: Platform & { catalog: Catalog }) {
+  registerLists(http, deps);
+  registerUsualProducts(http, deps);
 }

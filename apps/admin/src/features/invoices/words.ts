@@ -1,0 +1,40 @@
+import { defineWords } from '../../i18n/words';
+
+export const useWords = defineWords({
+  invoices: ['Facturas', 'Invoices'],
+  invoice: ['Factura del pedido {number}', 'Invoice for order {number}'],
+  requested: ['Por emitir', 'To issue'],
+  failed: ['Rechazadas', 'Failed'],
+  issued: ['Emitidas', 'Issued'],
+  credit_due: ['Nota de crédito pendiente', 'Credit note due'],
+  due: ['Vence', 'Due'],
+  legalName: ['Razón social', 'Legal name'],
+  receiver: ['Receptor', 'Receiver'],
+  regime: ['Régimen fiscal', 'Tax regime'],
+  postalCode: ['Código postal', 'Postal code'],
+  use: ['Uso del CFDI', 'CFDI use'],
+  paymentForm: ['Forma de pago', 'Payment form'],
+  paymentMethod: ['Método de pago', 'Payment method'],
+  uuid: ['Folio fiscal', 'UUID'],
+  concepts: ['Conceptos', 'Lines'],
+  satKeys: ['Claves SAT', 'SAT keys'],
+  unitValue: ['Valor unitario', 'Unit value'],
+  base: ['Importe', 'Base'],
+  attach: ['Adjuntar factura', 'Attach invoice'],
+  xml: ['XML timbrado', 'Stamped XML'],
+  fail: ['No se pudo timbrar', 'Could not stamp'],
+  failHint: [
+    'El cliente lo verá y podrá corregir sus datos.',
+    'The customer will see it and can correct their data.',
+  ],
+  creditDue: [
+    'Hubo un reembolso: falta una nota de crédito por {amount}.',
+    'There was a refund: a credit note for {amount} is due.',
+  ],
+  credited: ['Nota de crédito emitida', 'Credit note issued'],
+  creditedAsk: [
+    '¿Ya emitiste la nota de crédito por {amount}?',
+    'Have you issued the credit note for {amount}?',
+  ],
+  none: ['No hay facturas en esta lista.', 'There are no invoices in this list.'],
+});

@@ -1,0 +1,91 @@
+import { adminApi } from '@ferreteria/contract/admin';
+import { Center, Text, TextInput } from '@mantine/core';
+import { useLocation, useSearchParams } from 'react-router';
+import { call } from '../../api/client';
+import { queryClient } from '../../api/hooks';
+import { useStore } from '../../api/store';
+import { useGeneralWords } from '../../i18n/general';
+import { Form } from '../../ui/form';
+import { Panel } from '../../ui/page';
+import { LanguageButton } from './language-button';
+import { useWords } from './words';
+
+export function SignInPage() {
+  const t = useWords();
+  const general = useGeneralWords();
+  const store = useStore();
+  const [params] = useSearchParams();
+  const token = useLocation().pathname === '/setup' && params.get('token');
+  const forgetLastUser = () => queryClient.removeQueries({ type: 'inactive' });
+
+  return (
+    <Center component="main" mih="100vh" p="md">
+      <div style={{ width: '24rem', maxWidth: '100%' }}>
+        <Panel
+          title={store?.name ?? t('office')}
+          hint={t(token ? 'createOwner' : 'office')}
+          actions={<LanguageButton />}
+        >
+          {token ? (
+            <Form
+              quiet
+              schema={adminApi.createOwner.body}
+              initial={{ token, name: '', email: '', password: '' }}
+              submitLabel={t('createOwner')}
+              submit={(body) => call(adminApi.createOwner, { body })}
+            >
+              {(form) => (
+                <>
+                  <TextInput label={general('name')} autoComplete="name" {...form.getInputProps('name')} />
+                  <TextInput
+                    label={general('email')}
+                    type="email"
+                    autoComplete="username"
+                    {...form.getInputProps('email')}
+                  />
+                  <TextInput
+                    label={t('password')}
+                    type="password"
+                    autoComplete="new-password"
+                    {...form.getInputProps('password')}
+                  />
+                </>
+              )}
+            </Form>
+          ) : (
+            <Form
+              quiet
+              schema={adminApi.login.body}
+              initial={{ email: '', password: '' }}
+              submitLabel={t('signIn')}
+              submit={(body) => call(adminApi.login, { body })}
+              onDone={forgetLastUser}
+            >
+              {(form) => (
+                <>
+                  <TextInput
+                    label={general('email')}
+                    type="email"
+                    autoComplete="username"
+                    {...form.getInputProps('email')}
+                  />
+                  <TextInput
+                    label={t('password')}
+                    type="password"
+                    autoComplete="current-password"
+                    {...form.getInputProps('password')}
+                  />
+                </>
+              )}
+            </Form>
+          )}
+          {store?.demo && (
+            <Text size="xs" c="dimmed">
+              {t('demo')}
+            </Text>
+          )}
+        </Panel>
+      </div>
+    </Center>
+  );
+}

@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '@/state/hooks';
@@ -31,9 +32,24 @@ export function AppTabs() {
   );
 }
 
+/** So that the next person does not find the last one's order or list open in another tab. */
+function useTabsResetAtSignOut({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
+  const userId = useAppSelector(({ session }) => session.user?.id);
+  const lastUserId = useRef(userId);
+  useEffect(() => {
+    const left = lastUserId.current !== undefined && lastUserId.current !== userId;
+    lastUserId.current = userId;
+    if (!left) return;
+    for (const { state: stack } of state.routes.filter((_, index) => index !== state.index)) {
+      if (stack?.key && stack.index) navigation.dispatch({ type: 'POP_TO_TOP', target: stack.key });
+    }
+  }, [userId, state, navigation]);
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  useTabsResetAtSignOut({ state, navigation });
   const cartCount = useAppSelector(({ cart }) => cart.length);
   return (
     <View

@@ -60,7 +60,12 @@ export default function LeafletMap({ pins, me, tileUrl, paint, words, onSelect }
   const framed = useRef(false);
   useEffect(() => {
     if (!map || pins.length === 0) return;
-    if (!framed.current) map.fitBounds(L.latLngBounds(pins), { padding: [28, 28], maxZoom: 15 });
+    if (!framed.current)
+      map.fitBounds(L.latLngBounds(pins), {
+        paddingTopLeft: [28, 44],
+        paddingBottomRight: [72, 36],
+        maxZoom: 15,
+      });
     framed.current = true;
     const markers = pins.map((pin, index) =>
       L.marker(pin, {

@@ -9,10 +9,7 @@ const hrefOf = (id: string) => ({ pathname: '/(tabs)/(orders)/orders/[id]', para
 export const openOrder = (id: string) => router.navigate(hrefOf(id), { withAnchor: true });
 
 /** The same from Checkout, which is closed so that Back does not return to it. */
-export function openPlacedOrder(id: string) {
-  if (router.canGoBack()) router.back();
-  openOrder(id);
-}
+export const openPlacedOrder = (id: string) => router.dismissTo(hrefOf(id), { withAnchor: true });
 
 /** For an order that went through while the customer was on another screen. */
 export function announcePlaced({ id, number }: Order) {

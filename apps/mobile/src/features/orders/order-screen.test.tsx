@@ -95,7 +95,8 @@ test("an issued invoice is fetched by a fresh signed link and handed to the phon
   });
   await show(await signedIn());
 
-  await act(async () => fireEvent.press(screen.getByText('Descargar XML')));
+  const download = await screen.findByText('Descargar XML');
+  await act(async () => fireEvent.press(download));
 
   expect(shareFile).toHaveBeenCalledWith({ name: 'factura-1001.xml', mimeType: 'application/xml', bytes });
 });

@@ -10,6 +10,8 @@ import { cancelOrder } from '../transitions';
 import { abandonPayment, cardDeadlineMs, recordVerdict, requireGateway } from '../verdicts';
 import { type CheckoutDeps, type OrderBody, placeOrder } from './place-order';
 
+export type { CheckoutDeps } from './place-order';
+
 /** With the rest of the request, this keeps the answer inside 8 s. */
 const gatewayWaitMs = 6000;
 

@@ -12,6 +12,8 @@ import { type PaymentDeps, rereadPayment } from '../verdicts';
 import { advance, refundUnits, returnUnits } from './steps';
 import { listOrders, presentForStaff, readVisibleOrder } from './views';
 
+export { advance } from './steps';
+
 type Call = { params: { id: string }; staff: StaffCaller };
 
 export function registerFulfilment({ route }: Http, deps: PaymentDeps) {

@@ -1,4 +1,6 @@
 import { api } from '@ferreteria/contract';
+import { expect, onTestFinished } from 'vitest';
+import { checkIntegrity } from '../integrity';
 import { newId } from '../platform';
 import type { peopleOf } from './people';
 import type { RunningStore } from './server';
@@ -35,7 +37,23 @@ export function shoppingOf(store: RunningStore & ReturnType<typeof peopleOf>) {
     return { headers: { 'idempotency-key': key }, body };
   }
 
+  const check = () => checkIntegrity(store.services);
+
   return {
+    check,
+    /** Fails the test if, when it ends, stock or money does not add up. */
+    checkAtEnd: () => onTestFinished(async () => expect(await check()).toEqual([])),
+    /** What the local gateway's own records say. */
+    async gatewayTotals() {
+      const totals = { charges: 0, chargedCents: 0, refundedCents: 0 };
+      for await (const { status, amountCents, refundedCents } of store.services.gateway.allCharges()) {
+        if (status !== 'approved') continue;
+        totals.charges++;
+        totals.chargedCents += amountCents;
+        totals.refundedCents += refundedCents;
+      }
+      return totals;
+    },
     cardToken,
     orderRequest,
     async shopper(fields = {}) {

@@ -1,3 +1,2 @@
-import type { Http, Platform } from '../platform';
-
-export function registerImporting(_http: Http, _deps: Platform) {}
+export { importFile, importPriceList } from './from-disk';
+export { registerImporting } from './routes';

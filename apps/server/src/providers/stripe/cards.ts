@@ -1,40 +1,49 @@
 import { type CardFacts, cardFacts } from '@ferreteria/contract';
 import type Stripe from 'stripe';
 import { idOf, unlessRefused } from './client';
-import type { GatewayCard } from './seam';
 
 const stripeCard = cardFacts.extend({ funding: cardFacts.shape.funding.catch('unknown') });
 
-export const factsOf = (card: unknown): CardFacts | null => stripeCard.safeParse(card).data ?? null;
+/** Undefined for a card that is neither a Visa nor a Mastercard. */
+export const factsOf = (card: unknown): CardFacts | undefined => stripeCard.safeParse(card).data;
 
 export const readMethod = (stripe: Stripe, token: string) =>
   unlessRefused(stripe, stripe.paymentMethods.retrieve(token));
 
-export function cardOf(method: Stripe.PaymentMethod | null): GatewayCard | null {
+export function cardOf(method: Stripe.PaymentMethod | null) {
   const facts = factsOf(method?.card);
   if (!method?.card || !facts) return null;
-  const { fingerprint, exp_month: expMonth, exp_year: expYear } = method.card;
-  return { ...facts, token: method.id, fingerprint: fingerprint ?? method.id, expMonth, expYear };
+  const { exp_month: expMonth, exp_year: expYear } = method.card;
+  // Stripe's fingerprint is of the number alone, which a renewed card keeps.
+  const fingerprint = [method.card.fingerprint ?? method.id, expMonth, expYear].join(' ');
+  return { ...facts, token: method.id, fingerprint, expMonth, expYear };
 }
 
 /**
- * Stripe reuses a card only while a Customer holds it. Each card gets a nameless one of its own, so Stripe is told
- * nothing about our customers and there is no link between the two to store.
+ * Stripe reuses a card only while a Customer holds it. Each card gets a nameless one of its own, so Stripe learns
+ * only our customer's id and there is no link between the two to store. Null when the card is somebody else's.
  */
-export async function holderOf(stripe: Stripe, method: Stripe.PaymentMethod): Promise<string> {
+export async function holderOf(stripe: Stripe, method: Stripe.PaymentMethod, customerId: string) {
   const held = idOf(method.customer);
-  return held ?? (await stripe.customers.create({}, { idempotencyKey: `holder-${method.id}` })).id;
+  const holder = await (held
+    ? stripe.customers.retrieve(held)
+    : stripe.customers.create(
+        { metadata: { customerId } },
+        { idempotencyKey: `holder-${method.id}-${customerId}` },
+      ));
+  return !holder.deleted && holder.metadata.customerId === customerId ? holder.id : null;
 }
 
-export async function keepCard(stripe: Stripe, token: string): Promise<GatewayCard | null> {
+export async function saveCard(stripe: Stripe, token: string, customerId: string) {
   const method = await readMethod(stripe, token);
-  const card = cardOf(method);
-  if (!method || !card || method.customer) return card;
-  const customer = await holderOf(stripe, method);
-  return cardOf(await unlessRefused(stripe, stripe.paymentMethods.attach(token, { customer })));
+  const customer = method && cardOf(method) && (await holderOf(stripe, method, customerId));
+  if (!customer) return null;
+  return cardOf(
+    method.customer ? method : await unlessRefused(stripe, stripe.paymentMethods.attach(token, { customer })),
+  );
 }
 
-export async function forgetCard(stripe: Stripe, token: string): Promise<void> {
+export async function removeCard(stripe: Stripe, token: string): Promise<void> {
   const method = await readMethod(stripe, token);
   if (method?.customer) await stripe.paymentMethods.detach(token);
 }

@@ -24,7 +24,7 @@ export async function connectStripe({ secretKey, apiUrl }: StripeSettings): Prom
 }
 
 /** Whether Stripe looked at the request and said no. After any other failure it may have acted on it. */
-export function isRefusal(stripe: Stripe, error: unknown): error is Stripe.errors.StripeError {
+function isRefusal(stripe: Stripe, error: unknown): error is Stripe.errors.StripeError {
   return (
     error instanceof stripe.errors.StripeCardError || error instanceof stripe.errors.StripeInvalidRequestError
   );

@@ -1,10 +1,11 @@
 import { dayMs } from '@ferreteria/domain';
-import type Stripe from 'stripe';
-import { cardOf, forgetCard, keepCard, readMethod } from './cards';
-import { cancel, charge, listCharges, lookUp } from './charges';
+import type { PaymentGateway } from '../../payments';
+import { onFirstUse } from '../on-first-use';
+import { cardOf, readMethod, removeCard, saveCard } from './cards';
+import { charge } from './charges';
 import { connectStripe, type StripeSettings } from './client';
+import { allCharges, cancelCharge, findCharge } from './records';
 import { refund } from './refunds';
-import type { PaymentGateway } from './seam';
 import { readWebhook } from './webhooks';
 
 /** OXXO reports a payment on the next weekday. After a holiday it comes later still, as late money. */
@@ -17,27 +18,26 @@ function nextWeekday(instant: number): number {
   return weekday === 'Sat' || weekday === 'Sun' ? nextWeekday(next) : next;
 }
 
-export function stripeGateway(settings: StripeSettings): PaymentGateway {
-  let client: Promise<Stripe> | undefined;
-  const stripe = () => {
-    client ??= connectStripe(settings);
-    return client;
-  };
+export function stripeGateway(settings: StripeSettings, shop: { publicUrl: string }): PaymentGateway {
+  const stripe = onFirstUse(() => connectStripe(settings));
   return {
-    info: { kind: 'stripe', minChargeCents: 1000, publishableKey: settings.publishableKey },
+    forClients: { kind: 'stripe', minChargeCents: 1000, publishableKey: settings.publishableKey },
     needsPayer: true,
-    cashConfirmedBy: nextWeekday,
-    readCard: async (token) => cardOf(await readMethod(await stripe(), token)),
-    keepCard: async (token) => keepCard(await stripe(), token),
-    forgetCard: async (token) => forgetCard(await stripe(), token),
-    charge: async (request) => charge(await stripe(), request),
-    lookUp: async (attempt) => lookUp(await stripe(), attempt),
-    cancel: async (attempt) => cancel(await stripe(), attempt),
+    voucherConfirmedBy: nextWeekday,
+    async readCard(token) {
+      const card = cardOf(await readMethod(await stripe(), token));
+      return card && { ...card, plans: null };
+    },
+    saveCard: async (token, customerId) => saveCard(await stripe(), token, customerId),
+    removeCard: async (token) => removeCard(await stripe(), token),
+    charge: async (request) => charge(await stripe(), request, `${shop.publicUrl}/orders/${request.orderId}`),
+    findCharge: async (attempt) => findCharge(await stripe(), attempt),
+    cancelCharge: async (attempt) => cancelCharge(await stripe(), attempt),
     refund: async (request) => refund(await stripe(), request),
-    readWebhook: async (body, signature) =>
-      readWebhook(await stripe(), settings.webhookSecret, body, signature),
-    async *listCharges() {
-      yield* listCharges(await stripe());
+    readNotice: async (body, headers) =>
+      readWebhook(await stripe(), settings.webhookSecret, body, String(headers['stripe-signature'])),
+    async *allCharges() {
+      yield* allCharges(await stripe());
     },
   };
 }

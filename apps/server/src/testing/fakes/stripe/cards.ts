@@ -41,6 +41,7 @@ export type FakeMethod = {
 
 export function fakeCards() {
   const methods = new Map<string, FakeMethod>();
+  const customers = new Map<string, object>();
   const shown = ({ id, card, customer }: FakeMethod) => ({
     id,
     object: 'payment_method',
@@ -56,7 +57,19 @@ export function fakeCards() {
   }
 
   const routes: Routes = {
-    'POST /v1/customers': { takes: [], answer: () => ({ id: `cus_${newId()}`, object: 'customer' }) },
+    'POST /v1/customers': {
+      takes: ['metadata'],
+      answer(form) {
+        const customer = {
+          id: `cus_${newId()}`,
+          object: 'customer',
+          metadata: { customerId: form['metadata[customerId]'] },
+        };
+        customers.set(customer.id, customer);
+        return customer;
+      },
+    },
+    'GET /v1/customers/:id': { takes: [], answer: (_form, id) => existing(customers.get(id)) },
     'GET /v1/payment_methods/:id': { takes: [], answer: (_form, id) => shown(existing(methods.get(id))) },
     'POST /v1/payment_methods/:id/attach': {
       takes: ['customer'],

@@ -46,7 +46,10 @@ function refundRoutes(intentOf: (id?: string) => FakeIntent): Routes {
 function webhook(type: Stripe.Event.Type, object: object) {
   const payload = JSON.stringify({ id: `evt_${newId()}`, object: 'event', type, data: { object } });
   const signature = Stripe.webhooks.generateTestHeaderString({ payload, secret: keys.webhookSecret });
-  return { body: Buffer.from(payload), signature };
+  return {
+    bytes: Buffer.from(payload),
+    headers: { 'stripe-signature': signature, 'content-type': 'application/json' },
+  };
 }
 
 /**

@@ -1,7 +1,6 @@
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+import { json, serveOnLoopback } from '../loopback';
 
 /** Stripe's form encoding, with its bracketed names left flat: `metadata[attemptId]`. */
 export type Form = Record<string, string | undefined>;
@@ -71,7 +70,7 @@ export async function serveStripe(secretKey: string, routes: Routes) {
     return first.request === request ? first.reply : refusal('key_reused', 400, 'idempotency_error');
   }
 
-  const server = createServer(async (request, response) => {
+  const server = await serveOnLoopback(async (request, response) => {
     const { method = 'GET', headers } = request;
     const url = new URL(request.url ?? '/', 'http://127.0.0.1');
     const body = await text(request);
@@ -80,16 +79,12 @@ export async function serveStripe(secretKey: string, routes: Routes) {
         ? answerOnce(headers['idempotency-key']?.toString(), method, url, body)
         : refusal('api_key_invalid', 401);
     if (losing?.test(`${method} ${url.pathname}`)) request.socket.destroy();
-    else response.writeHead(reply.status, { 'content-type': 'application/json' }).end(reply.body);
+    else response.writeHead(reply.status, json).end(reply.body);
   });
-  await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
-  onTestFinished(() => {
-    server.closeAllConnections();
-    server.close();
-  });
+  onTestFinished(server.stop);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: server.url,
     /** Matching requests take effect, and then the connection drops. Null mends it. */
     loseReplies(to: RegExp | null) {
       losing = to;

@@ -12,6 +12,7 @@ const shelves = {
   Tornillería: ['Bolsa con 100 pijas inox #8 x 1"', 'Bolsa con 8 pijas #10 x 1"'],
   Lonas: ['Lona 4 x 2 m', 'Lona 2 x 4 m', 'Lona reforzada 4 x 4 m', 'Manguera de 50 cm'],
   Pinturas: ['Pintura en aerosol, rojo', 'Pintura en aerosol, negro', 'Flexómetro 5 m'],
+  Letreros: ['Número 3 de latón'],
 };
 const products = Object.entries(shelves)
   .flatMap(([categoryName, names]) => names.map((name) => ({ name, categoryName, categoryId: categoryName })))
@@ -54,7 +55,8 @@ test.each([
     'Cable THW 12 AWG negro',
     'cable cal 12; cable calibre 12; cable cal.12; cable #12; rollo de cable del 12',
   ],
-  ['Bolsa con 100 pijas inox #8 x 1"', 'pija 8; pijas 8x1; tornillo inoxidable'],
+  ['Bolsa con 100 pijas inox #8 x 1"', 'pija 8; pija número 8; pijas 8x1; tornillo inoxidable'],
+  ['Número 3 de latón', 'número; numeros; número 3'],
   ['Lona 2 x 4 m', 'lona 2x4'],
   ['Lona reforzada 4 x 4 m', 'lona 4x4'],
   ['Manguera de 50 cm', 'manguera de medio metro'],

@@ -6,7 +6,7 @@ import { type Size, units } from './units';
 export type Token = string | Size;
 
 const fillers = new Set(
-  'de d del para pa p con c el la los las un una unos unas y o e en a al x por tipo marca no num numero n the for of with and to'.split(
+  'de d del para pa p con c el la los las un una unos unas y o e en a al x por tipo marca no num n the for of with and to'.split(
     ' ',
   ),
 );
@@ -48,7 +48,8 @@ export function tokensOf(text: string): Token[] {
     const value = numberIn(match);
     if (value !== undefined) {
       const isGauge = typeof last === 'string' && gaugeWords.has(last);
-      if (isGauge) tokens.pop();
+      // "Pija número 8" has a size; "Número 8 de latón" is a house number.
+      if (isGauge || (last === 'numero' && tokens.length > 1)) tokens.pop();
       tokens.push({ value, unit: isGauge ? 'cal' : '' });
       continue;
     }

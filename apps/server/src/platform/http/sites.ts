@@ -60,6 +60,7 @@ function serveSite(app: FastifyInstance, { prefix, root, sources }: Site) {
 
 /** The app's web build at `/` and the back office at `/admin`. */
 export async function serveSites(app: FastifyInstance, config: Config) {
+  app.get('/admin', (_request, reply) => reply.redirect('/admin/'));
   await serveSite(app, { prefix: '/admin', root: config.ADMIN_DIR, sources: {} });
   await serveSite(app, {
     prefix: '',

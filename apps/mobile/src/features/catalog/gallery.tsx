@@ -15,7 +15,7 @@ export function Gallery({ name, urls, thumbnailUrl }: Props) {
   const [width, setWidth] = useState(Math.min(window.width, maxContentWidth) - 2 * space.lg);
   const [shown, setShown] = useState(0);
   const pager = useRef<ScrollView>(null);
-  const size = { width, height: Math.min(window.height * 0.26, 320) };
+  const size = Math.min(width, window.height * 0.3, 360);
   const several = urls.length > 1;
   return (
     <View
@@ -33,13 +33,14 @@ export function Gallery({ name, urls, thumbnailUrl }: Props) {
         onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {urls.map((url, index) => (
-          <Picture
-            key={url}
-            url={url}
-            label={name}
-            placeholderUrl={index === 0 && url !== thumbnailUrl ? thumbnailUrl : undefined}
-            style={size}
-          />
+          <View key={url} style={{ width, alignItems: 'center' }}>
+            <Picture
+              url={url}
+              label={name}
+              placeholderUrl={index === 0 && url !== thumbnailUrl ? thumbnailUrl : undefined}
+              size={size}
+            />
+          </View>
         ))}
       </ScrollView>
       {several && (

@@ -1,6 +1,6 @@
 import { decimalPesos, parsePesos } from '@ferreteria/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
 import { z } from 'zod';
 import { Button } from '@/ui/button';
 import { useSchemaForm } from '@/ui/form';
@@ -49,7 +49,7 @@ export function PriceSheet({ range, onChoose, onClose }: Props) {
   );
   return (
     <Sheet title={t('catalog.price')} onClose={onClose} footer={footer}>
-      <Row gap="md" style={styles.fields}>
+      <Row gap="md" style={layout.top}>
         {(['minPriceCents', 'maxPriceCents'] as const).map((name) => (
           <form.AppField key={name} name={name}>
             {(field) => (
@@ -67,5 +67,3 @@ export function PriceSheet({ range, onChoose, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });

@@ -51,7 +51,11 @@ export function CheckoutForm({ user, facts, choices, choose, paying }: Props) {
     paying.taxForm.store,
     ({ values }) => taxProfileForm.safeParse(values).success,
   );
-  const section = { facts, plan, choose };
+  const chooseAfresh = (changes: Choices) => {
+    choose(changes);
+    paying.dismiss();
+  };
+  const section = { facts, plan, choose: chooseAfresh };
 
   const blocker =
     plan.blocker ?? (plan.invoice && !plan.taxProfile && !taxDataValid ? 'taxProfile' : undefined);
@@ -88,15 +92,16 @@ export function CheckoutForm({ user, facts, choices, choose, paying }: Props) {
                   </Text>
                 }
                 checked={plan.pickup}
-                onPress={() => choose({ mode: 'pickup' })}
+                onPress={() => chooseAfresh({ mode: 'pickup' })}
               />
+              {plan.pickup && <PickupChoice {...section} />}
               <ChoiceRow
                 title={t('checkout.delivery')}
                 detail={t('checkout.deliveryHint')}
                 checked={!plan.pickup}
-                onPress={() => choose({ mode: 'delivery' })}
+                onPress={() => chooseAfresh({ mode: 'delivery' })}
               />
-              {plan.pickup ? <PickupChoice {...section} /> : <DeliveryChoice {...section} quotes={quotes} />}
+              {!plan.pickup && <DeliveryChoice {...section} quotes={quotes} />}
             </RowGroup>
           </Section>
           <PaymentChoice {...section} cardRef={paying.card} />

@@ -71,7 +71,7 @@ const Tile = memo(
       style={[styles.cell, { width }]}
     >
       <Card flush style={styles.tile}>
-        <Picture url={iconUrl} style={styles.picture} />
+        <Picture url={iconUrl} size={76} style={styles.picture} />
         <Text variant="labelMedium" numberOfLines={3} style={styles.name}>
           {name}
         </Text>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
   tile: { flexGrow: 1, padding: space.xs },
-  picture: { height: 80, borderRadius: 7 },
+  picture: { alignSelf: 'center', marginTop: space.sm },
   name: { textAlign: 'center', marginVertical: 'auto', paddingVertical: 6 },
 });

@@ -8,6 +8,13 @@ export const unstable_settings = {
   profile: { anchor: 'account/index' },
 };
 
-export default function TabStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+/** One order is open at a time, so Back from any order is the list. */
+const oneOrder = () => 'order';
+
+export default function TabStack({ segment }: { segment: string }) {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {segment === '(orders)' && <Stack.Screen name="orders/[id]" dangerouslySingular={oneOrder} />}
+    </Stack>
+  );
 }

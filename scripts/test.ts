@@ -1,7 +1,7 @@
 // Runs the named parts, or all but `mysql`, and ends with one line that counts every test and check.
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { installChromium } from './chromium';
 import { startMysql } from './mysql-server';
 import { succeeds } from './shell';
@@ -34,7 +34,7 @@ const parts: Record<string, () => Promise<Tally>> = {
   types: () => check(projects.map((project) => `tsc -p ${project}`).join(' && ')),
   imports: () =>
     check(
-      'depcruise apps/admin/src apps/server/src packages && depcruise apps/mobile/src --ts-config apps/mobile/tsconfig.json',
+      `depcruise apps/admin/src apps/server/src packages && depcruise apps/mobile/src --ts-config "${resolve('apps/mobile/tsconfig.json')}"`,
     ),
   unused: () => check('knip'),
   server: () => suite(vitest),

@@ -26,7 +26,8 @@ export function useTimes() {
       new Date(iso).toLocaleString(locale, { timeZone, dateStyle: 'medium', timeStyle: 'short' }),
     ago(iso: string) {
       const minutes = Math.max(0, Math.round((Date.now() - Date.parse(iso)) / 60_000));
-      const relative = new Intl.RelativeTimeFormat(locale);
+      const relative = new Intl.RelativeTimeFormat(locale, { numeric: 'auto' });
+      if (minutes === 0) return relative.format(0, 'second');
       if (minutes < 90) return relative.format(-minutes, 'minute');
       return minutes < 48 * 60
         ? relative.format(-Math.round(minutes / 60), 'hour')

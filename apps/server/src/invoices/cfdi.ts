@@ -18,7 +18,7 @@ export function refuseCfdi(reason: CfdiFault, found?: string): never {
 
 async function parse(xml: Buffer) {
   if (xml.length > maxXmlBytes) throw new Refusal('too_large', { message: 'the XML is over 1 MB' });
-  const { DOMParser, onErrorStopParsing } = await import('@xmldom/xmldom');
+  const { DOMParser, onErrorStopParsing } = (await import('@xmldom/xmldom')).default;
   try {
     return new DOMParser({ onError: onErrorStopParsing }).parseFromString(
       new TextDecoder().decode(xml),

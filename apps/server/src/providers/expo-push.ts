@@ -7,9 +7,9 @@ const timeoutMs = 15_000;
 
 export function expoPush({ accessToken, url }: { accessToken?: string; url?: string }, log: Log): PushSender {
   const connect = onFirstUse(async () => {
-    const [{ Expo }, { Agent }] = await Promise.all([import('expo-server-sdk'), import('undici')]);
+    const [{ Expo }, { default: undici }] = await Promise.all([import('expo-server-sdk'), import('undici')]);
     // The SDK has neither a time-out nor a setting for its address.
-    const httpAgent = new Agent({ headersTimeout: timeoutMs, bodyTimeout: timeoutMs }).compose(
+    const httpAgent = new undici.Agent({ headersTimeout: timeoutMs, bodyTimeout: timeoutMs }).compose(
       (dispatch) => (options, handler) =>
         dispatch(url ? { ...options, origin: new URL(url).origin } : options, handler),
     );

@@ -8,7 +8,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   const { protocol, hostname, port, username, password } = new URL(url);
   const local = isLoopback(hostname);
   const connect = onFirstUse(async () => {
-    const { createTransport } = await import('nodemailer');
+    const { createTransport } = (await import('nodemailer')).default;
     return createTransport({
       host: hostname,
       port: Number(port) || undefined,

@@ -36,7 +36,7 @@ function SalesChart({
         dataKey="label"
         orientation={sideways ? 'vertical' : 'horizontal'}
         gridAxis={sideways ? 'y' : 'x'}
-        yAxisProps={{ width: sideways ? 110 : 70 }}
+        yAxisProps={sideways ? { width: 110, interval: 0 } : { width: 70 }}
         maxBarWidth={48}
         series={[{ name: 'salesCents', label: t('sales'), color: 'store.5' }]}
         valueFormatter={(cents) => formatPesos(Math.round(cents)).replace(/\.00$/, '')}

@@ -70,7 +70,8 @@ export async function createServer({ config, log }: Platform): Promise<FastifyIn
       new Refusal('rate_limited', { message: `over ${max} requests a minute` }),
   });
   if (config.CORS_ORIGINS.length > 0) {
-    await app.register(import('@fastify/cors'), {
+    const { default: cors } = await import('@fastify/cors');
+    await app.register(cors, {
       origin: config.CORS_ORIGINS,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     });

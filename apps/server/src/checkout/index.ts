@@ -12,7 +12,7 @@ import { type CheckoutDeps, type OrderBody, placeOrder } from './place-order';
 
 export type { CheckoutDeps } from './place-order';
 
-/** With the rest of the request, this keeps the answer inside 8 s. */
+/** For all of a checkout's calls to the gateway together, which keeps its answer inside 8 s. */
 const gatewayWaitMs = 6000;
 
 async function paymentSource(deps: CheckoutDeps, customerId: string, body: OrderBody) {
@@ -67,6 +67,7 @@ async function charge(
 
 export async function checkOut(deps: CheckoutDeps, customerId: string, key: string, body: OrderBody) {
   const { db, clock } = deps;
+  const answerBy = performance.now() + gatewayWaitMs;
   const hash = createHash('sha256').update(JSON.stringify(body)).digest('base64url');
   let record = await findOrderByKey(db, customerId, key);
   let payment: Payment | undefined;
@@ -87,7 +88,7 @@ export async function checkOut(deps: CheckoutDeps, customerId: string, key: stri
     record?.state !== 'cancelled' &&
     clock.now() < payment.createdAt + cardDeadlineMs / 2;
   const charged = unanswered
-    ? await deps.waitBriefly(charge(deps, customerId, payment), gatewayWaitMs)
+    ? await deps.waitBriefly(charge(deps, customerId, payment), Math.max(answerBy - performance.now(), 500))
     : undefined;
   return {
     placed,

@@ -82,9 +82,11 @@ export function registerFulfilment({ route }: Http, deps: PaymentDeps) {
     return work(call, 'order.confirm_payment', {}, async () => {});
   });
   route(adminApi.clearAttention, (call) =>
-    work(call, 'order.reviewed', {}, async (tx, order) =>
-      changePayment(tx, await readPayment(tx, order.id), { attention: null }),
-    ),
+    work(call, 'order.reviewed', {}, async (tx, order) => {
+      // The flag is all that points to an order whose money is in and whose goods are held.
+      if (order.state === 'awaiting_payment') throw new Refusal('wrong_state');
+      await changePayment(tx, await readPayment(tx, order.id), { attention: null });
+    }),
   );
   route(adminApi.cancelAdminOrder, (call) =>
     work(call, 'order.cancel', call.body, (tx, order, step) =>

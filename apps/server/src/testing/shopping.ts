@@ -1,4 +1,4 @@
-import { api } from '@ferreteria/contract';
+import { api, type Order } from '@ferreteria/contract';
 import { expect, onTestFinished } from 'vitest';
 import { checkIntegrity } from '../integrity';
 import { newId } from '../platform';
@@ -7,6 +7,9 @@ import type { RunningStore } from './server';
 import { branch } from './shelves';
 
 type Item = { id: string; priceCents: number; qty?: number };
+
+export const statesOf = (order: Order) =>
+  order.events.filter(({ kind }) => kind === 'state').map(({ state }) => state);
 
 export function shoppingOf(store: RunningStore & ReturnType<typeof peopleOf>) {
   async function cardToken(number = '4242424242424242'): Promise<string> {
@@ -53,6 +56,21 @@ export function shoppingOf(store: RunningStore & ReturnType<typeof peopleOf>) {
         totals.refundedCents += refundedCents;
       }
       return totals;
+    },
+    /** Wraps a method of the gateway until the returned function is called. */
+    intercept(
+      method: string,
+      wrapper: (original: () => Promise<unknown>, request: unknown) => Promise<unknown>,
+    ) {
+      const { gateway } = store.services;
+      const original = gateway[method];
+      gateway[method] = (request) => wrapper(() => original(request), request);
+      return () => Object.assign(gateway, { [method]: original });
+    },
+    /** Lets time pass, and the jobs that fall due run. */
+    async wait(ms: number) {
+      store.clock.advance(ms);
+      await store.runJobs();
     },
     cardToken,
     orderRequest,

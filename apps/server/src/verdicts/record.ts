@@ -1,6 +1,6 @@
 import { keepCard } from '../cards';
 import { notifyState } from '../notifications';
-import { addEvent, lockOrder, type OrderRecord, readLines } from '../orders';
+import { addEvent, changeOrder, lockOrder, type OrderRecord, readLines } from '../orders';
 import {
   type Charge,
   changePayment,
@@ -62,6 +62,11 @@ async function recordMoney(tx: Tx, order: OrderRecord, payment: Payment, charge:
     (await revive(tx, order, now))
   )
     return;
+  if (order.cancelReason === 'declined') {
+    // It will show on the customer's statement, so the order must show too, with its refund.
+    await changeOrder(tx, order, { cancelReason: 'expired' });
+    await notifyState(tx, order.id, 'cancelled', now);
+  }
   await refund(tx, order, { now });
 }
 

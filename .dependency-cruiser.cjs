@@ -34,9 +34,11 @@ module.exports = {
     exclude: { path: tests },
     doNotFollow: { path: 'node_modules' },
     tsPreCompilationDeps: true,
+    // Holds the app's import alias.
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
-      conditionNames: ['import', 'require', 'node', 'default', 'types'],
+      conditionNames: ['import', 'node', 'default', 'types'],
       mainFields: ['module', 'main', 'types'],
     },
   },

@@ -1,7 +1,7 @@
 // Runs the named parts, or all but `mysql`, and ends with one line that counts every test and check.
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { installChromium } from './chromium';
 import { startMysql } from './mysql-server';
 import { succeeds } from './shell';
@@ -32,10 +32,7 @@ const projects = ['.', 'packages/domain', 'packages/contract', 'apps/server', 'a
 const parts: Record<string, () => Promise<Tally>> = {
   lint: () => check('biome ci --error-on-warnings'),
   types: () => check(projects.map((project) => `tsc -p ${project}`).join(' && ')),
-  imports: () =>
-    check(
-      `depcruise apps/admin/src apps/server/src packages && depcruise apps/mobile/src --ts-config "${resolve('apps/mobile/tsconfig.json')}"`,
-    ),
+  imports: () => check('depcruise apps/admin/src apps/mobile/src apps/server/src packages'),
   unused: () => check('knip'),
   server: () => suite(vitest),
   app: () => suite(`npm test -w apps/mobile -- --json --outputFile="${report}"`),

@@ -22,8 +22,8 @@ export function categoryOf(shelf: Shelf, id: string): Category[] {
   ];
 }
 
-export const inMenuOrder = (a: Category, b: Category) =>
-  a.sort - b.sort || a.name.localeCompare(b.name, 'es');
+const spanish = new Intl.Collator('es');
+export const inMenuOrder = (a: Category, b: Category) => a.sort - b.sort || spanish.compare(a.name, b.name);
 
 function filterOf(
   shelf: Shelf,

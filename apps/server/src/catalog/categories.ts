@@ -11,6 +11,7 @@ export async function readCategories(db: Db, ids?: readonly string[]) {
     .leftJoin('categories as parent', 'parent.id', 'own.parentId')
     .selectAll('own')
     .select([
+      'parent.name as parentName',
       'parent.installments as parentInstallments',
       'parent.noParcel as parentNoParcel',
       'parent.illustration as parentIllustration',

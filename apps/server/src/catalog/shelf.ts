@@ -1,5 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { fold } from '@ferreteria/domain';
+import { sql } from 'kysely';
 import { batchesOf, type Db } from '../platform';
 import { buildSearchIndex } from '../search';
 import { availableQty } from '../stock';
@@ -10,16 +11,30 @@ import { inherited, type ProductRow } from './products';
 /** A product as memory holds it. `stock` follows the order of the shelf's branches. */
 export type Listed = ReturnType<typeof listed>;
 
-function listed(row: ProductRow, categories: Categories, branchCount: number) {
+/** Thousands of products have the same brand, unit or picture, and can hold one copy of its text. */
+function textPool() {
+  const texts = new Map<string, string>();
+  return (text: string) => {
+    if (!texts.has(text)) texts.set(text, text);
+    return texts.get(text) ?? text;
+  };
+}
+
+function listed(
+  row: ProductRow,
+  categories: Categories,
+  branchCount: number,
+  shared: (text: string) => string,
+) {
   const { categoryName, imageUrl, installmentEligible, noParcel } = inherited(row, categories);
   return {
     id: row.id,
     sku: row.sku,
     name: row.name,
-    brand: row.brand,
-    unit: row.unit,
+    brand: shared(row.brand),
+    unit: shared(row.unit),
     priceCents: row.priceCents,
-    categoryId: row.categoryId,
+    categoryId: shared(row.categoryId),
     description: row.description,
     code: row.code,
     barcode: row.barcode,
@@ -27,7 +42,8 @@ function listed(row: ProductRow, categories: Categories, branchCount: number) {
     pictures: row.pictures,
     updatedAt: row.updatedAt,
     categoryName,
-    imageUrl,
+    departmentName: categories.get(row.categoryId)?.parentName ?? '',
+    imageUrl: shared(imageUrl),
     installmentEligible,
     noParcel,
     active: row.active === 1,
@@ -51,7 +67,7 @@ export const orderings = {
 /** A scanner may report the same GTIN with or without leading zeros. */
 const codeKey = (code: string) => code.toUpperCase().replace(/^0+(?=\d{7,}$)/, '');
 
-const loadBatch = 2000;
+const loadBatch = 500;
 
 export type Shelf = Awaited<ReturnType<typeof loadShelf>>;
 
@@ -64,22 +80,30 @@ export async function loadShelf(db: Db) {
   ]);
   const branchIds = branches.map(({ id }) => id);
   const products = new Map<string, Listed>();
+  const shared = textPool();
   let categories = await readCategories(db);
+
+  // A row for each product and a column for each branch: making a tenth of the rows takes a third of the time.
+  const columns = branchIds.map((_, place) => `at${place}` as const);
+  const unreserved = columns.map((column, place) =>
+    sql<number | null>`max(case when branchId = ${branchIds[place]} then onHand - reserved end)`.as(column),
+  );
 
   async function readStock(ids: readonly string[]) {
     for (const batch of batchesOf(ids, loadBatch)) {
       const rows = await db
         .selectFrom('stock')
-        .select(['productId', 'branchId', 'onHand', 'reserved'])
+        .select('productId')
+        .select(unreserved)
         .where('productId', 'in', batch)
+        .groupBy('productId')
         .execute();
       for (const row of rows) {
         const product = products.get(row.productId);
-        const place = branchIds.indexOf(row.branchId);
-        if (!product || place < 0) continue;
-        const qty = availableQty(row, safetyQty);
-        product.availableQty += qty - (product.stock[place] ?? 0);
-        product.stock[place] = qty;
+        if (!product) continue;
+        for (const [place, column] of columns.entries())
+          product.stock[place] = availableQty({ onHand: row[column] ?? 0, reserved: 0 }, safetyQty);
+        product.availableQty = product.stock.reduce((sum, qty) => sum + qty, 0);
       }
     }
   }
@@ -87,7 +111,7 @@ export async function loadShelf(db: Db) {
   async function put(rows: readonly ProductRow[]) {
     if (rows.some((row) => !categories.has(row.categoryId))) categories = await readCategories(db);
     const fresh = rows.map((row) => {
-      const product = listed(row, categories, branchIds.length);
+      const product = listed(row, categories, branchIds.length, shared);
       const { stock, availableQty } = products.get(row.id) ?? product;
       products.set(row.id, Object.assign(product, { stock, availableQty }));
       return product;

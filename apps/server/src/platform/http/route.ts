@@ -10,7 +10,7 @@ import {
 } from '@ferreteria/contract';
 import { may, type Role } from '@ferreteria/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Changes } from '../changes';
 import { Refusal } from '../refusal';
 
@@ -100,6 +100,8 @@ export function createHttp(app: FastifyInstance, guards: Guards, changes: Change
       const schema = endpoint[part];
       return schema ? [{ part, schema }] : [];
     });
+    // Compiled on first use, which keeps it out of start-up.
+    let shape: z.ZodType | undefined;
     scope.route({
       method,
       url: endpoint.path,
@@ -123,7 +125,8 @@ export function createHttp(app: FastifyInstance, guards: Guards, changes: Change
         if (method !== 'GET' && rate !== 'read') await changes.catchUp();
         if (download) return sendFile(reply, answer as Download);
         // Parsing drops whatever the contract does not name, so a handler cannot leak a column.
-        return reply.send(response?.parse(answer));
+        shape ??= response && z.compile(response);
+        return reply.send(shape?.parse(answer));
       },
     });
   }

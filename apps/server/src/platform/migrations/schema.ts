@@ -40,9 +40,11 @@ export async function createTable<Name extends string>(
     );
   }
   if (primaryKey) builder = builder.addPrimaryKeyConstraint(`${table}_key`, primaryKey);
+  // Rows under a compound key are read by its first part, so SQLite keeps them in key order, as MySQL does.
+  const sqliteOptions = primaryKey && primaryKey.length > 1 ? sql`strict, without rowid` : sql`strict`;
   await builder
     .modifyEnd(
-      engine === 'mysql' ? sql`engine = InnoDB charset = utf8mb4 collate = utf8mb4_bin` : sql`strict`,
+      engine === 'mysql' ? sql`engine = InnoDB charset = utf8mb4 collate = utf8mb4_bin` : sqliteOptions,
     )
     .execute();
 

@@ -1,35 +1,13 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { buffer } from 'node:stream/consumers';
-import { gunzipSync } from 'node:zlib';
 import { api } from '@ferreteria/contract';
+import { startFakeExpoPush } from '../../apps/server/src/testing/fakes/expo-push';
 import { expect, startShop, test } from '../support';
 import { advance, anAddress, phoneOf } from '../support/phone';
-
-/** Expo's push service, as far as taking messages goes. */
-async function startPushService() {
-  const received = [];
-  const server = createServer(async (request, response) => {
-    const bytes = await buffer(request);
-    const body = JSON.parse(
-      String(request.headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes),
-    );
-    const messages = request.url.includes('/push/send') ? [body].flat() : null;
-    received.push(...(messages ?? []));
-    response.setHeader('content-type', 'application/json');
-    response.end(
-      JSON.stringify({ data: messages?.map(() => ({ status: 'ok', id: crypto.randomUUID() })) ?? {} }),
-    );
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return { received, url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
-}
 
 test('an open order shows "shipped" and its tracking number within 20 s, and a push is sent', async ({
   browser,
 }) => {
-  const push = await startPushService();
-  const shop = await startShop({ env: { EXPO_PUSH: 'true', EXPO_PUSH_URL: push.url } });
+  const push = await startFakeExpoPush();
+  const shop = await startShop({ env: push.env });
   const page = await browser.newPage({ baseURL: shop.url });
   try {
     const phone = phoneOf(page);
@@ -65,6 +43,6 @@ test('an open order shows "shipped" and its tracking number within 20 s, and a p
   } finally {
     await page.close();
     await shop.stop();
-    push.stop();
+    await push.stop();
   }
 });

@@ -1,9 +1,10 @@
 import { expect, expectAccessible, test } from '../support';
-import { advance, phoneOf } from '../support/phone';
+import { phoneOf } from '../support/phone';
 
 test('a new customer finds a hammer, pays by card and watches it reach "picked up"', async ({
   page,
   shop,
+  office,
 }) => {
   const phone = phoneOf(page);
   await page.goto('/');
@@ -26,11 +27,16 @@ test('a new customer finds a hammer, pays by card and watches it reach "picked u
   await phone.pay.click();
   const id = await phone.orderIs('Paid');
 
-  await advance(shop, id, 'preparing');
+  const counter = await office('clerk');
+  const press = (name: string) => counter.getByRole('button', { name }).last().click();
+  await counter.goto(`/admin/orders/${id}`);
+  await press('Start preparing');
   await phone.orderIs('Preparing');
-  await advance(shop, id, 'ready_for_pickup');
+  await press('Mark ready');
   await phone.orderIs('Ready for pickup');
-  await advance(shop, id, 'picked_up', { pickupCode: await phone.part('pickup-code').innerText() });
+  await press('Hand over');
+  await counter.getByLabel('Pickup code').fill(await phone.part('pickup-code').innerText());
+  await press('Hand over');
 
   await phone.orderIs('Picked up');
   expect(await shop.check()).toBe(0);

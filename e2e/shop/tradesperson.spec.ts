@@ -40,6 +40,8 @@ test('a repeat order is paid within 5 taps of Home, and says what changed', asyn
 
   await phone.orderIs('Paid');
   expect(phone.taps()).toBeLessThanOrEqual(5);
+  await phone.button('Back').click();
+  await expect(phone.part('order-row')).toHaveCount(2);
   expect((await customer.call(api.listOrders)).items.map(({ totalCents }) => totalCents)).toEqual([
     35_000, 37_800,
   ]);

@@ -56,7 +56,11 @@ export function phoneOf(page: Page) {
     },
     /** Reopens the app with no signal, once the browser has kept it. */
     async restartOffline() {
-      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await expect
+        .poll(() =>
+          page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state),
+        )
+        .toBe('activated');
       await page.context().setOffline(true);
       await page.reload();
     },

@@ -1,6 +1,5 @@
 // Tabler Icons (MIT), imported one by one so that only these are bundled.
 
-import AdjustmentsHorizontal from '@tabler/icons-react-native/IconAdjustmentsHorizontal';
 import AlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import ArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import ArrowsSort from '@tabler/icons-react-native/IconArrowsSort';
@@ -11,7 +10,6 @@ import Cash from '@tabler/icons-react-native/IconCash';
 import Check from '@tabler/icons-react-native/IconCheck';
 import ChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import ChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import ChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import Circle from '@tabler/icons-react-native/IconCircle';
 import CircleCheckFilled from '@tabler/icons-react-native/IconCircleCheckFilled';
 import CircleDotFilled from '@tabler/icons-react-native/IconCircleDotFilled';
@@ -44,7 +42,6 @@ import Plus from '@tabler/icons-react-native/IconPlus';
 import Receipt from '@tabler/icons-react-native/IconReceipt';
 import ReceiptFilled from '@tabler/icons-react-native/IconReceiptFilled';
 import Repeat from '@tabler/icons-react-native/IconRepeat';
-import Scan from '@tabler/icons-react-native/IconScan';
 import Search from '@tabler/icons-react-native/IconSearch';
 import Share from '@tabler/icons-react-native/IconShare';
 import ShieldLock from '@tabler/icons-react-native/IconShieldLock';
@@ -54,7 +51,6 @@ import ShoppingCartPlus from '@tabler/icons-react-native/IconShoppingCartPlus';
 import Square from '@tabler/icons-react-native/IconSquare';
 import SquareCheckFilled from '@tabler/icons-react-native/IconSquareCheckFilled';
 import Star from '@tabler/icons-react-native/IconStar';
-import StarFilled from '@tabler/icons-react-native/IconStarFilled';
 import Trash from '@tabler/icons-react-native/IconTrash';
 import Truck from '@tabler/icons-react-native/IconTruck';
 import User from '@tabler/icons-react-native/IconUser';
@@ -79,7 +75,6 @@ export const icons = {
   'checkbox-checked': SquareCheckFilled,
   'chevron-down': ChevronDown,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   clipboard: ClipboardText,
   clock: Clock,
   close: X,
@@ -87,7 +82,6 @@ export const icons = {
   edit: Pencil,
   eye: Eye,
   'eye-off': EyeOff,
-  filter: AdjustmentsHorizontal,
   grid: LayoutGrid,
   history: History,
   home: Home,
@@ -113,12 +107,10 @@ export const icons = {
   receipt: Receipt,
   'receipt-filled': ReceiptFilled,
   repeat: Repeat,
-  scan: Scan,
   search: Search,
   share: Share,
   sort: ArrowsSort,
   star: Star,
-  'star-filled': StarFilled,
   trash: Trash,
   truck: Truck,
   update: Download,

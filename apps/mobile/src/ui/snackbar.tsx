@@ -40,6 +40,7 @@ export function Snackbar() {
   useEffect(
     () => () => {
       if (current && Date.now() - current.shownAt > followsWithinMs) setMessage(null);
+      else if (current) current.shownAt = 0;
     },
     [],
   );

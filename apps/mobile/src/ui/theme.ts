@@ -76,7 +76,7 @@ export function themeFor(colour: string, dark: boolean) {
       inversePrimary: brand(80, 35),
       error: red(40, 78),
       onError: red(100, 15),
-      errorContainer: red(95, 18),
+      errorContainer: palette(22, 28)(95, 18),
       onErrorContainer: red(22, 90),
       success: green(38, 78),
       successContainer: palette(150, 14)(95, 18),

@@ -14,6 +14,7 @@ const oneOrder = () => 'order';
 export default function TabStack({ segment }: { segment: string }) {
   return (
     <Stack screenOptions={{ headerShown: false }}>
+      {segment === '(orders)' && <Stack.Screen name="orders/index" />}
       {segment === '(orders)' && <Stack.Screen name="orders/[id]" dangerouslySingular={oneOrder} />}
     </Stack>
   );

@@ -26,7 +26,7 @@ test("a quote has the store's date, today's prices and IVA that adds up", async 
     'El Yunque',
     '28 de febrero de 2027',
     '999 Rondana $0.35 $349.65',
-    'Subtotal $301.42',
+    'Antes de IVA $301.42',
     'IVA 16% $48.23',
     'Total $349.65',
   ]) {

@@ -1,0 +1,30 @@
+import { api } from '@ferreteria/contract';
+import { expect, test } from 'vitest';
+import { transact } from '../platform';
+import { openStore } from '../testing';
+import { fieldsOf, productRow, saveProducts } from './products';
+
+test('a large catalog reloads while the old one serves, and keeps what changes meanwhile', async () => {
+  const store = await openStore();
+  const { catalog, changes } = store.services;
+  const hammer = await store.stock({ name: 'Martillo', qty: 10 });
+  const save = (rows) => transact(store.db, (tx) => saveProducts(tx, rows)).then(changes.catchUp);
+  const screws = Array.from({ length: 2500 }, (_, place) =>
+    productRow({ ...fieldsOf(hammer), sku: `P-${place}`, name: 'Pija' }, 0),
+  );
+  await save(screws);
+  const before = catalog.shelf();
+
+  await save(screws.map((row) => ({ ...row, priceCents: 50 })));
+  expect(catalog.shelf()).toBe(before);
+  let qty = 10;
+  while (catalog.shelf() === before) {
+    qty += 1;
+    await Promise.all([store.count(hammer, 'Centro', qty), save([{ ...hammer, priceCents: qty * 100 }])]);
+  }
+
+  const { items } = await store.guest.call(api.lookUpProducts, {
+    body: { productIds: [hammer.id, screws[0].id] },
+  });
+  expect(items).toMatchObject([{ availableQty: qty, priceCents: qty * 100 }, { priceCents: 50 }]);
+});

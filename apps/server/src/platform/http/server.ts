@@ -22,6 +22,14 @@ function acceptEmptyBodies(app: FastifyInstance) {
   );
 }
 
+/** A connection that was busy when closing began would otherwise be kept alive for over a minute. */
+function closeConnectionsOnceIdle(app: FastifyInstance) {
+  app.addHook('preClose', async () => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once('close', () => clearInterval(sweep));
+  });
+}
+
 const isOlder = (version: string, than: string) => version.localeCompare(than, 'en', { numeric: true }) < 0;
 
 export async function createServer({ config, log }: Platform): Promise<FastifyInstance> {
@@ -39,6 +47,7 @@ export async function createServer({ config, log }: Platform): Promise<FastifyIn
   });
   app.setErrorHandler(sendError);
   acceptEmptyBodies(app);
+  closeConnectionsOnceIdle(app);
 
   const headers = {
     'cache-control': 'no-store',

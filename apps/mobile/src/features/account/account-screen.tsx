@@ -64,7 +64,7 @@ export function AccountScreen() {
                 icon="trash"
                 tone="error"
                 title={t('account.deletion.title')}
-                onPress={() => router.push('/delete-account')}
+                onPress={() => router.push('/account/delete')}
               />
             )}
           </RowGroup>

@@ -13,7 +13,6 @@ import { Content, PinnedAction, Screen } from '@/ui/screen';
 import { showSnackbar } from '@/ui/snackbar';
 import { Text } from '@/ui/text';
 
-/** In the web build this is also the page for deleting an account without the app. */
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

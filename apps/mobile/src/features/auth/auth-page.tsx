@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '@/state/hooks';
 import { Failure } from '@/ui/action';
@@ -25,6 +26,7 @@ export function AuthPage({
   others,
   children,
 }: Props) {
+  const { t } = useTranslation();
   const online = useOnline();
   return (
     <Screen title={title} ground="surface" offlineStrip={false}>
@@ -37,7 +39,7 @@ export function AuthPage({
           ) : null}
           {children}
           <Failure error={online ? error : { kind: 'offline' }} />
-          <Button label={submitLabel} busy={busy} onPress={submit} />
+          <Button label={online ? submitLabel : t('ui.retry')} busy={busy} onPress={submit} />
           <Column gap="sm">{others}</Column>
         </Column>
       </Content>

@@ -79,10 +79,19 @@ function report(summary: ImportSummary, problems: ImportProblem[], allowParcels 
   }
 }
 
+/** Small files, which go from read to written in one step, show none. */
+function showProgress(done: number) {
+  if (done > 0.5 && done < 1)
+    process.stderr.write(`Writing: ${Math.round(done * 100)}%${process.stderr.isTTY ? '\r' : '\n'}`);
+}
+
 const run = (file: string, { map, apply = false, demo, ...rest }: Options) =>
   withExistingStore({ demo }, async (platform) => {
     const choices = { ...rest, columns: map };
-    const { preview, problems } = await importFile(platform, file, choices, apply);
+    const { preview, problems } = await importFile(platform, file, choices, {
+      apply,
+      onProgress: showProgress,
+    });
     const { question, summary, columns, sheet, remembered } = preview;
     if (question)
       throw new SetupError(`${wordImportRefusal(question, 'en')}\nAdd ${remedies[question.reason]}.`);

@@ -17,10 +17,15 @@ async function withFile<T>(file: string, work: (bytes: Buffer) => Promise<T>): P
 
 const by = { id: 'command', name: 'ferreteria import' };
 
-export function importFile(platform: Platform, file: string, choices: ImportChoices, apply: boolean) {
+export function importFile(
+  platform: Platform,
+  file: string,
+  choices: ImportChoices,
+  { apply, onProgress }: { apply: boolean; onProgress(done: number): void },
+) {
   return withFile(file, (bytes) =>
     apply
-      ? runTask(platform, 'apply', { choices, by }, { bytes })
+      ? runTask(platform, 'apply', { choices, by }, { bytes, onProgress })
       : runTask(platform, 'preview', { choices }, { bytes }),
   );
 }

@@ -18,7 +18,7 @@ export function registerImporting({ route }: Http, platform: Platform) {
 
   route(adminApi.applyImport, ({ query: choices, bytes, staff, reply }) => {
     const events = new PassThrough();
-    const tell = (event: ImportEvent) => events.write(`${JSON.stringify(event)}\n`);
+    const tell = (event: ImportEvent) => events.write(`data: ${JSON.stringify(event)}\n\n`);
     async function run(): Promise<ImportEvent> {
       try {
         const { preview } = await runTask(
@@ -39,9 +39,9 @@ export function registerImporting({ route }: Http, platform: Platform) {
     void run()
       .then(tell)
       .then(() => events.end());
-    // Asks nginx to pass each line on as it comes.
+    // Asks nginx to pass each event on as it comes.
     reply.header('x-accel-buffering', 'no');
-    return { contentType: 'application/x-ndjson', bytes: events };
+    return { contentType: 'text/event-stream', bytes: events };
   });
 
   route(adminApi.downloadImportProblems, async ({ query: { language, ...choices }, bytes }) => ({

@@ -121,7 +121,7 @@ const importPreview = z.object({
 });
 export type ImportPreview = z.infer<typeof importPreview>;
 
-/** A line of `applyImport`'s answer. */
+/** An event of `applyImport`'s answer. */
 export type ImportEvent =
   { progress: number } | { done: ImportSummary } | { error: { code: string; details?: unknown } };
 
@@ -145,7 +145,7 @@ export const importingApi = {
     ...upload,
     path: '/api/admin/imports',
     summary:
-      'Apply all the good rows or none. Answers lines of JSON: `progress` from 0 to 1, then `done` or `error`',
+      'Apply all the good rows or none. Answers server-sent events of JSON: `progress` from 0 to 1, then `done` or `error`',
     query: choices,
     download: true,
   }),

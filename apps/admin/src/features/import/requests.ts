@@ -50,9 +50,9 @@ export async function applyImport(
   const reader = response.body?.pipeThrough(new TextDecoderStream()).getReader();
   let pending = '';
   for (let read = await reader?.read(); read?.value; read = await reader?.read()) {
-    const lines = (pending + read.value).split('\n');
+    const lines = (pending + read.value).split('\n\n');
     pending = lines.pop() ?? '';
-    for (const event of lines.map((line): ImportEvent => JSON.parse(line))) {
+    for (const event of lines.map((line): ImportEvent => JSON.parse(line.slice('data: '.length)))) {
       if ('done' in event) return event.done;
       if ('error' in event) throw new Problem({ ...event.error, message: event.error.code });
       onProgress(event.progress);

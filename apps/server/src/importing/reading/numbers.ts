@@ -84,7 +84,8 @@ export function readCents(cell: Cell | undefined, style: Style): Reading<number>
   if (!/^(\$|mxn?|mx\$|m\.? ?n\.?|pesos)?$/.test(read.unit)) return new Bad('not_a_number');
   // Among prices with two decimals, `1.299` is likelier a slip for 1,299 than $1.30.
   const { point, comma } = typeof cell === 'string' && !style.longDecimals ? (split(cell) ?? {}) : {};
-  if (point && comma && read.value < Math.max(point.value, comma.value)) return new Bad('ambiguous_number');
+  if (point && comma && Math.abs(read.value) < Math.max(point.value, comma.value))
+    return new Bad('ambiguous_number');
   const cents = scaled(read.value, 100);
   return cents >= 1 && cents <= 1e9 ? cents : new Bad('out_of_range');
 }

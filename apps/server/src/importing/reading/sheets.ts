@@ -12,7 +12,7 @@ const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, hex.
 
 function decode(bytes: Buffer): string {
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
+    includeEncodings: ['UTF-8', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
     maxBytes: importLimits.bytes,
   });
   const text = iconv.decode(bytes, encoding ?? 'UTF-8');

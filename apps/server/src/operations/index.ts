@@ -2,6 +2,7 @@ import { api } from '@ferreteria/contract';
 import { adminApi } from '@ferreteria/contract/admin';
 import { openApiDocument } from '@ferreteria/contract/openapi';
 import { minuteMs } from '@ferreteria/domain';
+import { audit } from '../audit';
 import {
   changeLifeMs,
   found,
@@ -57,10 +58,11 @@ export async function registerOperations({ route, app }: Http, { db, clock, jobs
     };
   });
 
-  route(adminApi.retryJob, ({ params }) =>
+  route(adminApi.retryJob, ({ params, staff }) =>
     transact(db, async (tx) => {
-      const job = tx.selectFrom('jobs').select('id').where('id', '=', params.id);
-      found(await job.executeTakeFirst());
+      const job = tx.selectFrom('jobs').select('kind').where('id', '=', params.id);
+      const { kind } = found(await job.executeTakeFirst());
+      await audit(tx, { by: staff, action: 'job.retry', subject: kind, now: clock.now() });
       await tx.updateTable('jobs').set({ runAt: clock.now() }).where('id', '=', params.id).execute();
     }),
   );

@@ -1,4 +1,5 @@
 import { api } from '@ferreteria/contract';
+import { adminApi } from '@ferreteria/contract/admin';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
@@ -36,7 +37,10 @@ test('a failing job backs off, makes health degraded, and clears once it works',
   expect(await store.guest.call(api.getHealth)).toMatchObject({ status: 'degraded', jobs: { stuck: 1 } });
   expect(store.logs.join('')).not.toContain('ana@example.com');
 
-  store.clock.advance(16_000);
+  const manager = await store.staff('manager');
+  const { items } = await manager.call(adminApi.listStuckJobs);
+  expect(items).toMatchObject([{ kind: 'chore', attempts: 3, lastError: 'no route to [hidden]' }]);
+  await manager.call(adminApi.retryJob, { params: items[0] });
   await store.runJobs();
   expect((await store.guest.call(api.getHealth)).status).toBe('ok');
 });

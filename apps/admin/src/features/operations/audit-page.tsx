@@ -1,12 +1,13 @@
 import { adminApi } from '@ferreteria/contract/admin';
 import { formatPesos } from '@ferreteria/domain';
-import { Code, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useApi } from '../../api/hooks';
 import { useTimes } from '../../api/store';
 import { useGeneralWords } from '../../i18n/general';
 import { SearchFilter, useFilters } from '../../ui/filters';
 import { Page } from '../../ui/page';
 import { ListTable } from '../../ui/table';
+import { useActionWords, useFieldWords } from './audit-words';
 import { useWords } from './words';
 
 function shown(field: string, value: unknown): string {
@@ -18,6 +19,8 @@ function shown(field: string, value: unknown): string {
 export default function AuditPage() {
   const t = useWords();
   const general = useGeneralWords();
+  const actions = useActionWords();
+  const fields = useFieldWords();
   const filters = useFilters();
   const times = useTimes();
   return (
@@ -35,7 +38,7 @@ export default function AuditPage() {
             t('what'),
             (entry) => (
               <>
-                <Code>{entry.action}</Code> {entry.subject}
+                <b>{actions.maybe(entry.action) ?? entry.action}</b> {entry.subject}
               </>
             ),
           ],
@@ -44,7 +47,7 @@ export default function AuditPage() {
             ({ before, after }) =>
               Object.keys({ ...before, ...after }).map((field) => (
                 <Text key={field} size="xs" maw={480} style={{ overflowWrap: 'anywhere' }}>
-                  <b>{field.replace(/Cents$/, '')}</b>: {shown(field, before[field])} →{' '}
+                  <b>{fields.maybe(field) ?? field.replace(/Cents$/, '')}</b>: {shown(field, before[field])} →{' '}
                   {shown(field, after[field])}
                 </Text>
               )),

@@ -2,7 +2,7 @@ import { defineWords } from '../../i18n/words';
 
 export const useWords = defineWords({
   audit: ['Bitácora', 'Audit log'],
-  auditSearch: ['Persona, acción, SKU o número de pedido', 'Person, action, SKU or order number'],
+  auditSearch: ['Persona, producto, SKU o número de pedido', 'Person, product, SKU or order number'],
   who: ['Quién', 'Who'],
   what: ['Qué', 'What'],
   change: ['Antes → después', 'Before → after'],

@@ -1,125 +1,68 @@
-// The glyphs are Material Design Icons by Pictogrammers, under the Apache License 2.0.
-import * as icons from '@mdi/js';
+import { bathroom } from './aisles/bathroom';
+import { building } from './aisles/building';
+import { electrical } from './aisles/electrical';
+import { fixings } from './aisles/fixings';
+import { garden } from './aisles/garden';
+import { handTools } from './aisles/hand-tools';
+import { lighting } from './aisles/lighting';
+import { locks } from './aisles/locks';
+import { machines } from './aisles/machines';
+import { paints } from './aisles/paints';
+import { pipework } from './aisles/pipework';
+import { safety } from './aisles/safety';
+import {
+  black,
+  blue,
+  brass,
+  chrome,
+  copper,
+  cream,
+  green,
+  iron,
+  orange,
+  red,
+  steel,
+  walnut,
+  white,
+  yellow,
+} from './shapes';
 
-/** A background, a halo and an ink for each aisle. */
-export const palettes = {
-  tool: ['#FFEBDC', '#FFD3B5', '#B8430B'],
-  power: ['#FFE6E1', '#FFC9BF', '#B3261E'],
-  build: ['#F0EBE3', '#DDD2C2', '#6B5537'],
-  water: ['#E0F1FB', '#BBDFF5', '#0B6298'],
-  heat: ['#FFE9E3', '#FFCDB8', '#C2330C'],
-  electric: ['#E9EAFC', '#CFD2F7', '#3B43A8'],
-  light: ['#FFF6D6', '#FFE69A', '#A66A00'],
-  paint: ['#FBE7F1', '#F5C8DF', '#A02566'],
-  fixing: ['#E9EEF2', '#CFD9E1', '#42566A'],
-  lock: ['#F8F0D9', '#ECDAA3', '#7D5F0B'],
-  garden: ['#E5F4E0', '#C4E5B9', '#2E7023'],
-  safety: ['#FFF1D1', '#FFD98A', '#9A5200'],
-} as const;
+const aisles = [
+  handTools,
+  machines,
+  building,
+  pipework,
+  bathroom,
+  electrical,
+  lighting,
+  paints,
+  fixings,
+  locks,
+  garden,
+  safety,
+];
 
-/** Each subject's glyph, its palette, and the words, in the singular, that call for it. */
-export const subjects: Record<
-  string,
-  readonly [glyph: string, palette: keyof typeof palettes, words: string]
-> = {
-  hammer: [icons.mdiHammer, 'tool', 'martillo marro mazo maceta hacha hachuela zapapico talacho pico'],
-  wrench: [icons.mdiWrench, 'tool', 'llave perico dado matraca torquimetro maneral extension'],
-  'pipe-wrench': [icons.mdiPipeWrench, 'tool', 'stillson cortatubo tarraja'],
-  screwdriver: [icons.mdiScrewdriver, 'tool', 'desarmador destornillador punta puntilla'],
-  pliers: [icons.mdiPliers, 'tool', 'pinza alicate tenaza remachadora cortaperno pelacable engrapadora'],
-  'hand-saw': [icons.mdiHandSaw, 'tool', 'serrucho segueta arco serrote'],
-  'circular-saw': [
-    icons.mdiCircularSaw,
-    'power',
-    'sierra caladora cortadora esmeriladora pulidora lijadora router rebajadora motosierra',
-  ],
-  blade: [icons.mdiSawBlade, 'power', 'disco rueda carda'],
-  drill: [icons.mdiScrewLag, 'power', 'broca machuelo cincel punzon formon lima escofina'],
-  'power-tool': [icons.mdiHammerScrewdriver, 'power', 'taladro rotomartillo atornillador demoledor mototool'],
-  'tape-measure': [icons.mdiTapeMeasure, 'tool', 'flexometro medicion calibrador vernier'],
-  level: [icons.mdiSpiritLevel, 'tool', 'nivel plomada'],
-  square: [icons.mdiRulerSquare, 'tool', 'escuadra regla mensula'],
-  cutter: [icons.mdiBoxCutter, 'tool', 'cutter navaja cuchilla cuchillo exacto machete'],
-  scissors: [icons.mdiContentCut, 'garden', 'tijera cizalla'],
-  toolbox: [icons.mdiToolbox, 'tool', 'herramienta portaherramienta organizador prensa'],
-  shovel: [icons.mdiShovel, 'garden', 'pala cavador azadon barreta cuchara llana espatula'],
-  rake: [icons.mdiRake, 'garden', 'rastrillo bieldo'],
-  wheelbarrow: [icons.mdiDolly, 'build', 'carretilla diablo carro'],
-  ladder: [icons.mdiLadder, 'build', 'escalera andamio'],
-  sack: [
-    icons.mdiSack,
-    'build',
-    'cemento mortero cal yeso pegazulejo boquilla estuco costal construccion concreto',
-  ],
-  wall: [icons.mdiWall, 'build', 'block ladrillo tabique panel tablaroca'],
-  rebar: [icons.mdiReorderHorizontal, 'build', 'varilla armex perfil solera angulo lamina alambron'],
-  fence: [icons.mdiFence, 'build', 'malla alambre cerca'],
-  roof: [icons.mdiHomeRoof, 'build', 'impermeabilizante lona teja'],
-  pipe: [icons.mdiPipe, 'water', 'codo plomeria tuberia cespol'],
-  'straight-pipe': [
-    icons.mdiPipeDisconnected,
-    'water',
-    'tubo cople niple conector adaptador reduccion conexion tapon',
-  ],
-  tee: [icons.mdiSitemapOutline, 'water', 'tee yee cruz'],
-  valve: [icons.mdiPipeValve, 'water', 'valvula flotador pichancha'],
-  tap: [icons.mdiFaucet, 'water', 'mezcladora monomando grifo nariz'],
-  shower: [icons.mdiShowerHead, 'water', 'regadera bano'],
-  toilet: [icons.mdiToilet, 'water', 'sanitario wc inodoro asiento taza herraje'],
-  sink: [icons.mdiCountertopOutline, 'water', 'lavabo tarja fregadero coladera'],
-  pump: [icons.mdiPump, 'water', 'bomba motobomba hidroneumatico presurizador hidrolavadora'],
-  tank: [icons.mdiBarrel, 'water', 'tinaco cisterna tambo bidon'],
-  filter: [icons.mdiWaterCheck, 'water', 'filtro purificador cartucho'],
-  boiler: [icons.mdiWaterBoiler, 'heat', 'calentador boiler'],
-  solar: [icons.mdiSolarPowerVariant, 'heat', 'solar'],
-  gas: [icons.mdiGasCylinder, 'heat', 'gas regulador soplete cilindro'],
-  flame: [icons.mdiFire, 'heat', 'soldadura soldadora electrodo cautin termostato termopar'],
-  cable: [icons.mdiCableData, 'electric', 'cable conductor cordon poliducto canaleta'],
-  plug: [icons.mdiPowerPlug, 'electric', 'clavija multicontacto electrico cargador'],
-  socket: [icons.mdiPowerSocketUs, 'electric', 'contacto placa chalupa'],
-  switch: [icons.mdiLightSwitch, 'electric', 'apagador interruptor timbre atenuador'],
-  breaker: [icons.mdiElectricSwitch, 'electric', 'pastilla fusible centro'],
-  meter: [icons.mdiMeterElectric, 'electric', 'multimetro probador manometro bascula medidor'],
-  battery: [icons.mdiBatteryHigh, 'electric', 'pila bateria'],
-  engine: [icons.mdiEngine, 'power', 'generador motor compresor planta revolvedora'],
-  fan: [icons.mdiFan, 'electric', 'ventilador extractor sopladora aspiradora'],
-  bulb: [icons.mdiLightbulbOn, 'light', 'foco iluminacion portalampara socket'],
-  lamp: [icons.mdiCeilingLight, 'light', 'lampara luminario plafon arbotante'],
-  floodlight: [icons.mdiLightFloodDown, 'light', 'reflector'],
-  torch: [icons.mdiFlashlight, 'light', 'linterna'],
-  paint: [icons.mdiFormatColorFill, 'paint', 'pintura esmalte barniz primario cubeta'],
-  brush: [icons.mdiBrushVariant, 'paint', 'brocha pincel cepillo'],
-  roller: [icons.mdiFormatPaint, 'paint', 'rodillo felpa charola'],
-  spray: [icons.mdiSpray, 'paint', 'aerosol pistola fumigador atomizador espuma'],
-  bottle: [
-    icons.mdiBottleTonic,
-    'paint',
-    'thinner aguarras solvente aceite grasa lubricante pegamento adhesivo silicon sellador resanador',
-  ],
-  tape: [icons.mdiAdjust, 'paint', 'cinta teflon masking'],
-  sandpaper: [icons.mdiTextureBox, 'paint', 'lija fibra piedra'],
-  screw: [icons.mdiScrewRoundTop, 'fixing', 'pija tornilleria'],
-  bolt: [icons.mdiScrewMachineFlatTop, 'fixing', 'tornillo birlo remache taquete ancla'],
-  nut: [icons.mdiNut, 'fixing', 'tuerca rondana arandela'],
-  nail: [icons.mdiNail, 'fixing', 'clavo grapa tachuela'],
-  hook: [icons.mdiHook, 'fixing', 'gancho armella abrazadera cincho bandola tensor polipasto garrucha'],
-  chain: [icons.mdiLinkVariant, 'fixing', 'cadena cuerda soga mecate eslinga hilo rafia'],
-  padlock: [icons.mdiLock, 'lock', 'candado portacandado cerrajeria'],
-  door: [
-    icons.mdiDoorClosedLock,
-    'lock',
-    'cerradura chapa cerrojo bisagra pasador manija jaladera cierrapuerta',
-  ],
-  wheel: [icons.mdiTire, 'lock', 'rodaja llanta gato'],
-  hose: [icons.mdiSprinklerVariant, 'garden', 'manguera aspersor riego'],
-  mower: [icons.mdiMower, 'garden', 'podadora desbrozadora cortasetos'],
-  plant: [icons.mdiSprout, 'garden', 'jardin jardineria fertilizante'],
-  broom: [icons.mdiBroom, 'garden', 'escoba trapeador jalador limpieza recogedor'],
-  helmet: [icons.mdiHardHat, 'safety', 'casco seguridad careta'],
-  goggles: [icons.mdiSafetyGoggles, 'safety', 'lente goggle'],
-  glove: [icons.mdiHandBackRight, 'safety', 'guante'],
-  mask: [icons.mdiFaceMask, 'safety', 'mascarilla respirador cubrebocas'],
-  vest: [icons.mdiTshirtCrew, 'safety', 'chaleco faja arnes impermeable bota mandil'],
-  extinguisher: [icons.mdiFireExtinguisher, 'safety', 'extintor'],
-  tools: [icons.mdiTools, 'tool', 'ferreteria'],
-};
+/** Every drawing by its name, with its aisle's backdrop. Categories store these names. */
+export const subjects = new Map(
+  aisles.flatMap(({ drawings, ...backdrop }) =>
+    Object.entries(drawings).map(([name, drawing]) => [name, { ...backdrop, ...drawing }] as const),
+  ),
+);
+
+/** The colours and metals that a drawing can take, and the words that call for each. */
+export const finishes = new Map([
+  ['white', { colour: white, words: 'blanco blanca' }],
+  ['black', { colour: black, words: 'negro negra aislar aislante fosfatada' }],
+  ['grey', { colour: iron, words: 'gris' }],
+  ['red', { colour: red, words: 'rojo roja' }],
+  ['orange', { colour: orange, words: 'naranja' }],
+  ['yellow', { colour: yellow, words: 'amarillo amarilla' }],
+  ['green', { colour: green, words: 'verde ppr' }],
+  ['blue', { colour: blue, words: 'azul' }],
+  ['brown', { colour: walnut, words: 'cafe canela carnaza' }],
+  ['cream', { colour: cream, words: 'cpvc marfil arena beige masking' }],
+  ['clear', { colour: chrome, words: 'transparente' }],
+  ['steel', { colour: steel, words: 'galvanizado galvanizada cromo cromado cromada inoxidable inox' }],
+  ['brass', { colour: brass, words: 'laton latonado latonada dorado dorada bronce' }],
+  ['copper', { colour: copper, words: 'cobre' }],
+]);

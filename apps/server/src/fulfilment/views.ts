@@ -14,9 +14,10 @@ function visibleOrders(db: Db, branchId: string | null | undefined) {
   if (!branchId) return all;
   const supplied = db
     .selectFrom('reservations')
-    .select('orderId')
+    .innerJoin('orders as supplied', 'supplied.id', 'reservations.orderId')
+    .select('supplied.serial')
     .where('reservations.branchId', '=', branchId);
-  return all.where((eb) => eb.or([eb('branchId', '=', branchId), eb('id', 'in', supplied)]));
+  return all.where((eb) => eb.or([eb('branchId', '=', branchId), eb('serial', 'in', supplied)]));
 }
 
 async function rowsOf(
@@ -70,7 +71,8 @@ export async function listOrders(
   { q, view, state, branch, page }: Parsed<typeof adminApi.listAdminOrders>['query'],
 ) {
   const { db } = platform;
-  let orders = visibleOrders(db, staff.branchId ?? branch).orderBy('serial', view ? 'asc' : 'desc');
+  const direction = view ? 'asc' : 'desc';
+  let orders = visibleOrders(db, staff.branchId ?? branch).orderBy('serial', direction);
   if (view === 'queue') orders = orders.where('state', 'in', workStates);
   if (view === 'attention')
     orders = orders.where(
@@ -88,7 +90,18 @@ export async function listOrders(
       ]),
     );
   }
-  const { rows, total } = await readPage(orders, page);
+  // An index answers most filters by itself, and whole rows are read for the page alone.
+  const { rows: onPage, total } = await readPage(orders.clearSelect().select('serial'), page);
+  const serials = onPage.map(({ serial }) => serial);
+  const rows =
+    serials.length > 0
+      ? await db
+          .selectFrom('orders')
+          .selectAll()
+          .where('serial', 'in', serials)
+          .orderBy('serial', direction)
+          .execute()
+      : [];
   return { total, items: await rowsOf(platform, rows) };
 }
 

@@ -31,19 +31,29 @@ export type SearchIndex<P> = {
 
 /** The products of one category that go by one noun. A bare "tornillo" means the biggest such family. */
 type Family = { size: number; rarity: number };
-type Entry<P> = { product: P; handicap: number; family: Family };
+type Entry<P> = { product: P; family: Family };
 
 const outOfStockCost = 1.5;
 const productsPerBreath = 500;
 const maxCategories = 3;
 
-/** The `limit` cheapest slots in order. A page needs no sort of every match. */
-function cheapest(slots: number[], costs: Float32Array, limit: number): number[] {
+/**
+ * The `limit` cheapest slots in order. A page needs no sort of every match, and `surcharge`, which is
+ * slow to look up and never negative, is added only to those that still have a chance.
+ */
+function cheapest(
+  slots: number[],
+  costs: Float32Array,
+  surcharge: (slot: number) => number,
+  limit: number,
+): number[] {
   const costOf = (slot: number) => costs[slot] ?? 0;
   const inOrder = (some: number[]) => some.sort((a, b) => costOf(a) - costOf(b) || a - b).slice(0, limit);
   let kept: number[] = [];
   let bar = Number.POSITIVE_INFINITY;
   for (const slot of slots) {
+    if (costOf(slot) > bar) continue;
+    costs[slot] = costOf(slot) + surcharge(slot);
     if (costOf(slot) > bar || kept.push(slot) < limit * 3) continue;
     kept = inOrder(kept);
     bar = costOf(kept.at(-1) ?? 0);
@@ -65,6 +75,7 @@ export async function buildSearchIndex<P extends Searchable>(
   const read = productReader(lexicon.learn);
   /** An edited product takes a new slot and leaves its old one empty. */
   const entries: (Entry<P> | undefined)[] = [];
+  const handicaps: number[] = [];
   const slotsById = new Map<string, number>();
   const families = new Map<string, Family>();
   const codes = createCodes((slot) => entries[slot]?.product);
@@ -90,7 +101,8 @@ export async function buildSearchIndex<P extends Searchable>(
     const family = families.get(familyKey) ?? { size: 0, rarity: 0 };
     families.set(familyKey, family);
     resize(family, 1);
-    const slot = entries.push({ product, handicap, family }) - 1;
+    const slot = entries.push({ product, family }) - 1;
+    handicaps.push(handicap);
     slotsById.set(product.id, slot);
     for (const [term, part] of roles) postings.add(term, slot, part);
     brands.add(brandTerms.join(' '));
@@ -109,17 +121,14 @@ export async function buildSearchIndex<P extends Searchable>(
 
   function byWords(query: string, { inStock, filter, limit }: SearchOptions<P>) {
     const { slots, costs, approximate, isNamed } = matchesOf(query);
-    const wanted = slots.filter((slot) => {
+    const passes = (entry: Entry<P> | undefined) => entry !== undefined && filter?.(entry.product);
+    const wanted = filter ? slots.filter((slot) => passes(entries[slot])) : slots;
+    for (const slot of wanted) costs[slot] = (costs[slot] ?? 0) + (handicaps[slot] ?? 0);
+    function surcharge(slot: number) {
       const entry = entries[slot];
-      if (!entry || (filter && !filter(entry.product))) return false;
-      costs[slot] =
-        (costs[slot] ?? 0) +
-        entry.handicap +
-        entry.family.rarity +
-        (inStock(entry.product) ? 0 : outOfStockCost);
-      return true;
-    });
-    const page = cheapest(wanted, costs, limit);
+      return entry ? entry.family.rarity + (inStock(entry.product) ? 0 : outOfStockCost) : 0;
+    }
+    const page = cheapest(wanted, costs, surcharge, limit);
     const products = page.flatMap((slot) => entries[slot]?.product ?? []);
     return {
       products,

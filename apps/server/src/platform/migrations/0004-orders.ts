@@ -65,7 +65,14 @@ export async function up(db: SchemaDb) {
       stateAt: integer,
       updatedAt: integer,
     },
-    { unique: [['id'], ['customerId', 'idempotencyKey']], indexes: [['state', 'branchId'], ['toForget']] },
+    {
+      unique: [['id'], ['customerId', 'idempotencyKey']],
+      indexes: [
+        ['state', 'branchId', 'cancelReason'],
+        ['customerId', 'serial', 'cancelReason'],
+        ['toForget'],
+      ],
+    },
   );
   await createTable(
     db,

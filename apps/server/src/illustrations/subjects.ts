@@ -1,5 +1,6 @@
 import { bathroom } from './aisles/bathroom';
 import { building } from './aisles/building';
+import { carpentry } from './aisles/carpentry';
 import { electrical } from './aisles/electrical';
 import { fixings } from './aisles/fixings';
 import { garden } from './aisles/garden';
@@ -29,6 +30,7 @@ import {
 
 const aisles = [
   handTools,
+  carpentry,
   machines,
   building,
   pipework,

@@ -39,8 +39,9 @@ test('a manager chooses the price column, reviews a list, applies it and exports
   await page.getByRole('button', { name: 'Apply 3 rows' }).click();
   await expect(page.getByRole('heading', { name: 'Import applied' })).toBeVisible();
 
-  const [valve] = (await shop.guest.call(api.listProducts, { query: { q: '00ZX1' } })).items;
-  expect(valve).toMatchObject({ name: 'Válvula de baño', priceCents: 129_950 });
+  const found = async () => (await shop.guest.call(api.listProducts, { query: { q: '00ZX1' } })).items;
+  await expect.poll(found).toMatchObject([{ name: 'Válvula de baño', priceCents: 129_950 }]);
+  const [valve] = await found();
   expect((await shop.guest.call(api.getProduct, { params: valve })).stock).toContainEqual({
     branchId: 'lerdo',
     qty: 4,

@@ -6,7 +6,17 @@ import {
   type ProductFields,
 } from '@ferreteria/contract/admin';
 import { type Branch, branchFinder } from './columns';
-import { Bad, type Reading, rawTextOf, readCode, readFlag, readKey, readText, textOf } from './reading/cells';
+import {
+  Bad,
+  type Reading,
+  rawTextOf,
+  readBarcode,
+  readCode,
+  readFlag,
+  readKey,
+  readText,
+  textOf,
+} from './reading/cells';
 import { readCountTime } from './reading/count-time';
 import {
   type Mark,
@@ -57,11 +67,6 @@ const readCategory = (cell: Cell | undefined) =>
     ? undefined
     : readText(cell, 600);
 
-function readBarcode(cell: Cell | undefined) {
-  const code = readCode(cell);
-  return typeof code === 'string' && /^(0+|[-*]+|n\/?[ad])$/i.test(code) ? undefined : code;
-}
-
 /** Reads each row by itself. A bad cell skips its row, unless the product can be sold without it. */
 export function readEntries(table: Table, columns: ImportColumns, setting: Setting) {
   const findBranch = branchFinder(setting.branches);
@@ -88,6 +93,7 @@ export function readEntries(table: Table, columns: ImportColumns, setting: Setti
   function readRow({ line, cells, shifted }: Row) {
     const cell = (key: string) => cells[indexes.get(key) ?? -1];
     if ([...indexes.keys()].every((key) => textOf(cell(key)) === '')) return;
+    if (/^(sub|gran |grand )?total(es)?:?$/i.test(textOf(cell('sku')))) return;
     const found: ImportProblem[] = [];
     function report(key: string, cause: ImportCause, skipped: boolean): undefined {
       found.push({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Bad, guardFormula, rawTextOf, readCode, readFlag } from './cells';
+import { Bad, guardFormula, rawTextOf, readBarcode, readCode, readFlag } from './cells';
 import { readCountTime } from './count-time';
 import { measureReader, readCents, readQuantity, styleOf, volume, weight } from './numbers';
 
@@ -106,6 +106,11 @@ test.each([
   [new Date(0), 'mangled'],
   ['#N/A', 'mangled'],
 ])('the code %j is %j', (cell, expected) => expect(plain(readCode(cell))).toBe(expected));
+
+test.each(['7501234567000', '7501234567000.0', '7,501,234,567,000', '7.501.234.567.000', '7 501234 567000'])(
+  'the barcode %s is its digits',
+  (cell) => expect(readBarcode(cell)).toBe('7501234567000'),
+);
 
 test('flags are read in both languages', () => {
   expect(['SÍ', 'no', true, 0, 'Falso', '', 'quizá'].map((cell) => plain(readFlag(cell)))).toEqual([

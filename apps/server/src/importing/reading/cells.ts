@@ -46,6 +46,14 @@ export function readCode(cell: Cell | undefined): Reading<string> {
   return text.length > 64 ? new Bad('too_long') : text || undefined;
 }
 
+/** A spreadsheet may have dressed it as a number, `7,501,234,567,893.00`; zeros and dashes stand for "none". */
+export function readBarcode(cell: Cell | undefined): Reading<string> {
+  const code = readCode(cell);
+  if (typeof code !== 'string') return code;
+  if (/^(0+|[-*]+|n\/?[ad])$/i.test(code)) return undefined;
+  return /^\d[\d ,.]{7,}$/.test(code) ? code.replace(/[.,]00?$/, '').replace(/\D/g, '') : code;
+}
+
 export function readFlag(cell: Cell | undefined): Reading<boolean> {
   const text = fold(textOf(cell));
   if (/^(si|s|yes|y|true|verdadero|1|x|activ[oa]|active|alta|a|publicado|published?|vigente)$/.test(text))

@@ -20,6 +20,7 @@ const { short, database, without, ...given } = new Command('npm run stress --')
   .option('--short', '300 orders and 3 kills, in place of 10,000 and 50')
   .option('--seed <text>', "decides every actor's choices", '1')
   .option('--orders <count>', 'orders to place on each database', count)
+  .option('--minutes <count>', 'stop trading after this long, even if short of the orders', count)
   .option('--kills <count>', 'times to kill a server', count)
   .addOption(new Option('--database <name>', 'run on this one only').choices(engines))
   .addOption(
@@ -33,6 +34,7 @@ const { short, database, without, ...given } = new Command('npm run stress --')
     seed: string;
     orders?: number;
     kills?: number;
+    minutes?: number;
     database?: Engine;
     without?: Safeguard;
   }>();

@@ -7,7 +7,10 @@ import type { Dice } from './dice';
 export async function workOrder({ shop: { owner } }: Day, dice: Dice, id: string) {
   const params = { id };
   const twice = (click: () => Promise<unknown>) => Promise.all([click(), click()]);
-  let order = await owner.call(adminApi.getAdminOrder, { params });
+  const opened = await owner.send(adminApi.getAdminOrder, { params });
+  // An order that was pending may have been declined since, which takes it off the counter.
+  if (!opened.body) return;
+  let order = opened.body;
   const anyLine = () => {
     const { id: lineId, refundedQty } = dice.pick(order.lines.filter((line) => line.refundedQty < line.qty));
     return { lineId, refundedQty, qty: 1, reason: 'Prueba' };

@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { CardFacts, DeclineReason, StoreInfo } from '@ferreteria/contract';
 
-export type Card = CardFacts & { expMonth: number; expYear: number };
+type Card = CardFacts & { expMonth: number; expYear: number };
 
 /** What a payment is made with. `saved` tokens come from `saveCard`. */
 export type PaymentSource =
@@ -36,7 +36,7 @@ export type Charge = {
   | { status: 'void' }
 );
 
-export type Attempt = { id: string; reference: string | null; createdAt: number };
+type Attempt = { id: string; reference: string | null; createdAt: number };
 
 /** A method that throws has an unknown outcome, and is safe to call again. */
 export type PaymentGateway = {

@@ -41,8 +41,6 @@ export async function bundleServer(
     platform: 'node',
     target: 'node20',
     external: Object.keys(manifest.dependencies),
-    // Its ES module lets the 7,000 unused icons drop out.
-    alias: { '@mdi/js': '@mdi/js/mdi.js' },
     // V8 keeps the source in memory. Names stay, so stack traces can be read.
     minifyWhitespace: true,
     lineLimit: 200,

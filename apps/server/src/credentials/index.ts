@@ -2,7 +2,7 @@ import { hourMs } from '@ferreteria/domain';
 import type { Db, Http, Platform } from '../platform';
 
 export { hashPassword } from './passwords';
-export { digest, keepSecret, newCode, newToken, redeemCode, redeemToken } from './secrets';
+export { digest, dropSecret, keepSecret, newCode, newToken, redeemCode, redeemToken } from './secrets';
 export { countSend, forgiveTries, throttledTry, tryPassword } from './throttles';
 
 export async function forgetTokensOf(db: Db, ownerId: string) {

@@ -73,3 +73,7 @@ export async function redeemToken(platform: Platform, token: string): Promise<st
     .executeTakeFirst();
   return numDeletedRows > 0 ? row.ownerId : undefined;
 }
+
+export async function dropSecret(platform: Platform, subject: string) {
+  await platform.db.deleteFrom('one_time_secrets').where('subject', '=', digest(platform, subject)).execute();
+}

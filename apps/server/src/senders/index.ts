@@ -1,6 +1,10 @@
 export type SmsSender = { send(message: { phone: string; text: string }): Promise<void> };
 
-export type Mailer = { send(message: { to: string; subject: string; text: string }): Promise<void> };
+export type Mailer = {
+  send(message: { to: string; subject: string; text: string }): Promise<void>;
+  /** For a sender that keeps what it sends, as the demo's outbox does: erases these recipients' messages. */
+  forget?(recipients: readonly string[]): Promise<void>;
+};
 
 export type Push = { token: string; title: string; body: string; data: { url: string; orderId: string } };
 

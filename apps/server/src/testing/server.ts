@@ -69,7 +69,7 @@ export async function startStore({ demo = true, env: given, change }: StoreOptio
       await services.jobs.runDue();
       await services.changes.catchUp();
     }
-    return { url, services, stop, runJobs };
+    return { url, app, services, stop, runJobs };
   }
 
   const server = await startServer(change);

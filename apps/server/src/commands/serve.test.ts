@@ -30,7 +30,10 @@ test('the demo fills itself once, keeps its data, and then sells a price list in
   await second.stop();
 
   const file = join(scratchFolder(), 'lista.csv');
-  writeFileSync(file, 'Código;Descripción;Precio\nA-1;Pala cuadrada;"$1,299.50"\nA-2;Sin precio;*\n');
+  writeFileSync(
+    file,
+    'Código;Descripción;Precio;Activo\nA-1;Pala cuadrada;"$1,299.50";sí\nA-2;Sin precio;*;sí\nA-3;Retirada;10;no\n',
+  );
   const third = await serve(['--demo', '--catalog', file], env);
   expect(await third.guest.call(api.listProducts)).toMatchObject({
     total: 1,

@@ -5,8 +5,6 @@ type Sent<E extends Endpoint> = Partial<Input<E>> & {
   headers?: Record<string, string>;
 };
 
-export type Client = ReturnType<typeof createClient>;
-
 /** Calls a running server over HTTP. `headers` may be changed later, as when a token is refreshed. */
 export function createClient(url: () => string, headers: Record<string, string> = {}) {
   /** Any answer: `body` is parsed JSON or a file's bytes, and `code` is the error's. */

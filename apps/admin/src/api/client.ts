@@ -25,11 +25,8 @@ type Parts = {
   file?: Blob;
 };
 
-export async function call<E extends Endpoint>(
-  endpoint: E,
-  input: Sent<E>,
-  signal?: AbortSignal,
-): Promise<Output<E>> {
+/** A successful response, for answers that are not one JSON document. */
+export async function send<E extends Endpoint>(endpoint: E, input: Sent<E>, signal?: AbortSignal) {
   const parts: Parts = Object(input);
   const response = await fetch(urlOf(endpoint, parts), {
     method: endpoint.method,
@@ -39,10 +36,16 @@ export async function call<E extends Endpoint>(
   }).catch((error: unknown) => {
     throw new Problem({ code: 'offline', message: String(error) });
   });
-  const answer = await response.json().catch(() => undefined);
-  if (!response.ok)
-    throw new Problem(
-      errorBody.safeParse(answer).data?.error ?? { code: 'unavailable', message: response.statusText },
-    );
-  return answer;
+  if (response.ok) return response;
+  const refusal = errorBody.safeParse(await response.json().catch(() => undefined));
+  throw new Problem(refusal.data?.error ?? { code: 'unavailable', message: response.statusText });
+}
+
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+  signal?: AbortSignal,
+): Promise<Output<E>> {
+  const text = await (await send(endpoint, input, signal)).text();
+  return JSON.parse(text || 'null');
 }

@@ -1,4 +1,3 @@
-import { type Endpoint, errorBody, urlOf } from '@ferreteria/contract';
 import {
   adminApi,
   type ImportChoices,
@@ -6,7 +5,7 @@ import {
   type ImportSummary,
   importLimits,
 } from '@ferreteria/contract/admin';
-import { call, Problem } from '../../api/client';
+import { call, Problem, send } from '../../api/client';
 
 const queryOf = ({ columns, ...rest }: ImportChoices) => ({
   ...rest,
@@ -20,22 +19,6 @@ function withinLimit(file: File): File {
   return file;
 }
 
-/** For the answers that are not one JSON document. */
-async function upload(endpoint: Endpoint, file: File, query: Record<string, unknown>) {
-  const response = await fetch(urlOf(endpoint, { query }), {
-    method: 'POST',
-    headers: { 'content-type': 'application/octet-stream' },
-    body: file,
-  });
-  if (response.ok) return response;
-  throw new Problem(
-    errorBody.safeParse(await response.json().catch(() => undefined)).data?.error ?? {
-      code: 'unavailable',
-      message: response.statusText,
-    },
-  );
-}
-
 export const previewImport = (file: File, choices: ImportChoices, signal: AbortSignal) =>
   call(adminApi.previewImport, { file: withinLimit(file), query: queryOf(choices) }, signal);
 
@@ -46,7 +29,7 @@ export async function applyImport(
   choices: ImportChoices,
   onProgress: (done: number) => void,
 ): Promise<ImportSummary> {
-  const response = await upload(adminApi.applyImport, file, queryOf(choices));
+  const response = await send(adminApi.applyImport, { file, query: queryOf(choices) });
   const reader = response.body?.pipeThrough(new TextDecoderStream()).getReader();
   let pending = '';
   for (let read = await reader?.read(); read?.value; read = await reader?.read()) {

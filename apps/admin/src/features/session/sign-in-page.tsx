@@ -26,59 +26,38 @@ export function SignInPage() {
           hint={t(token ? 'createOwner' : 'office')}
           actions={<LanguageButton />}
         >
-          {token ? (
-            <Form
-              quiet
-              schema={adminApi.createOwner.body}
-              initial={{ token, name: '', email: '', password: '' }}
-              submitLabel={t('createOwner')}
-              submit={(body) => call(adminApi.createOwner, { body })}
-            >
-              {(form) => (
-                <>
+          <Form
+            quiet
+            schema={token ? adminApi.createOwner.body : adminApi.login.body}
+            initial={{ token, name: '', email: '', password: '' }}
+            submitLabel={t(token ? 'createOwner' : 'signIn')}
+            submit={(body) =>
+              token
+                ? call(adminApi.createOwner, { body: adminApi.createOwner.body.parse(body) })
+                : call(adminApi.login, { body })
+            }
+            onDone={forgetLastUser}
+          >
+            {(form) => (
+              <>
+                {token && (
                   <TextInput label={general('name')} autoComplete="name" {...form.getInputProps('name')} />
-                  <TextInput
-                    label={general('email')}
-                    type="email"
-                    autoComplete="username"
-                    {...form.getInputProps('email')}
-                  />
-                  <TextInput
-                    label={t('password')}
-                    type="password"
-                    autoComplete="new-password"
-                    {...form.getInputProps('password')}
-                  />
-                </>
-              )}
-            </Form>
-          ) : (
-            <Form
-              quiet
-              schema={adminApi.login.body}
-              initial={{ email: '', password: '' }}
-              submitLabel={t('signIn')}
-              submit={(body) => call(adminApi.login, { body })}
-              onDone={forgetLastUser}
-            >
-              {(form) => (
-                <>
-                  <TextInput
-                    label={general('email')}
-                    type="email"
-                    autoComplete="username"
-                    {...form.getInputProps('email')}
-                  />
-                  <TextInput
-                    label={t('password')}
-                    type="password"
-                    autoComplete="current-password"
-                    {...form.getInputProps('password')}
-                  />
-                </>
-              )}
-            </Form>
-          )}
+                )}
+                <TextInput
+                  label={general('email')}
+                  type="email"
+                  autoComplete="username"
+                  {...form.getInputProps('email')}
+                />
+                <TextInput
+                  label={t('password')}
+                  type="password"
+                  autoComplete={token ? 'new-password' : 'current-password'}
+                  {...form.getInputProps('password')}
+                />
+              </>
+            )}
+          </Form>
           {store?.demo && (
             <Text size="xs" c="dimmed">
               {t('demo')}

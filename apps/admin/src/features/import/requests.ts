@@ -1,3 +1,4 @@
+import type { Language } from '@ferreteria/contract';
 import {
   adminApi,
   type ImportChoices,
@@ -44,8 +45,11 @@ export async function applyImport(
   throw new Error('The answer was cut short');
 }
 
-export async function downloadProblems(file: File, choices: ImportChoices, language: string) {
-  const response = await upload(adminApi.downloadImportProblems, file, { ...queryOf(choices), language });
+export async function downloadProblems(file: File, choices: ImportChoices, language: Language) {
+  const response = await send(adminApi.downloadImportProblems, {
+    file,
+    query: { ...queryOf(choices), language },
+  });
   const link = document.createElement('a');
   link.href = URL.createObjectURL(await response.blob());
   link.download = /filename="(.*)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? '';

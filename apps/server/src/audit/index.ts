@@ -1,4 +1,4 @@
-import { adminApi } from '@ferreteria/contract/admin';
+import { adminApi, rowsPerPage } from '@ferreteria/contract/admin';
 import { fold } from '@ferreteria/domain';
 import { sql } from 'kysely';
 import { type Db, type Http, holdsWords, isoTime, type Platform, readPage } from '../platform';
@@ -39,13 +39,22 @@ export async function audit(db: Db, { by, action, subject, before = {}, after = 
     .execute();
 }
 
+async function readEntries(db: Db, { q, page }: { q?: string; page: number }) {
+  const newestFirst = db.selectFrom('audit').orderBy('id', 'desc');
+  if (!q) return readPage(newestFirst.selectAll(), page);
+  // A search reads the whole log, so one pass gives both the page and the count.
+  const matches = await newestFirst
+    .select('id')
+    .where(holdsWords(sql.ref('searchText'), q))
+    .execute();
+  const ids = matches.slice((page - 1) * rowsPerPage, page * rowsPerPage).map(({ id }) => id);
+  const rows = ids.length > 0 ? await newestFirst.selectAll().where('id', 'in', ids).execute() : [];
+  return { rows, total: matches.length };
+}
+
 export function registerAudit({ route }: Http, { db }: Platform) {
   route(adminApi.listAudit, async ({ query }) => {
-    const all = db.selectFrom('audit').selectAll().orderBy('id', 'desc');
-    const { rows, total } = await readPage(
-      query.q ? all.where(holdsWords(sql.ref('searchText'), query.q)) : all,
-      query.page,
-    );
+    const { rows, total } = await readEntries(db, query);
     return {
       total,
       items: rows.map((row) => ({

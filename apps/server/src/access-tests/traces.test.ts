@@ -57,7 +57,7 @@ test("a deleted customer's data goes at once, and from an open order when it clo
     await store.db.selectFrom('gateway_tokens').selectAll().where('token', 'like', 'card%').execute(),
   ).toEqual([]);
 
-  await manager.call(adminApi.cancelAdminOrder, { params: open, body: { reason: 'Sin cliente' } });
+  await manager.call(adminApi.cancelAdminOrder, { params: open, body: { reason: 'Zzyzx no vino' } });
   store.clock.advance(2 * minuteMs);
   expect(await placesHolding(store, personal)).toEqual([]);
   expect(await store.check()).toEqual([]);

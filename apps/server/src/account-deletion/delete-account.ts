@@ -5,6 +5,7 @@ import { dropSecret } from '../credentials';
 import { forgetInvoices } from '../invoices';
 import { forgetJobLists } from '../job-lists';
 import { anonymiseOrders, markToForget } from '../orders';
+import { forgetRefundReasons } from '../payments';
 import { batchesOf, type Platform, type Tx, transact } from '../platform';
 import type { Senders } from '../senders';
 
@@ -36,6 +37,7 @@ export async function forgetClosedOrders(tx: Tx) {
   for (const ids of batchesOf(closed.map(({ id }) => id))) {
     await anonymiseOrders(tx, ids);
     await forgetInvoices(tx, ids);
+    await forgetRefundReasons(tx, ids);
   }
 }
 

@@ -40,12 +40,13 @@ export function registerFulfilment({ route }: Http, deps: PaymentDeps) {
         staffId: staff.id,
         now,
       });
+      // A reason may name the customer, so it stays in the timeline, which is erased with their account.
       await audit(tx, {
         by: staff,
         action,
         subject: orderNumber(order),
         before,
-        after: { state: order.state, ...facts },
+        after: { state: order.state, ...facts, reason: undefined },
         now,
       });
       return order;

@@ -59,8 +59,12 @@ export async function refundUnits(tx: Tx, order: OrderRecord, body: Body<'refund
   await releaseUnits(
     tx,
     { id: line.id, qty: body.qty },
-    { missing: body.missing, leadBranchId: order.branchId },
-    { orderId: order.id, staffId, now, note: body.reason },
+    {
+      missing: body.missing,
+      branchId: body.branchId ?? (body.missing ? order.branchId : null),
+      leadBranchId: order.branchId,
+    },
+    { orderId: order.id, staffId, now },
   );
   await addEvent(tx, order, {
     kind: 'line_refunded',
@@ -84,7 +88,7 @@ export async function returnUnits(
     await moveStock(
       tx,
       [{ productId: line.productId, branchId: order.branchId, kind: 'return', onHandDelta: body.qty }],
-      { orderId: order.id, staffId, now, note: body.reason },
+      { orderId: order.id, staffId, now },
     );
   }
   await addEvent(tx, order, { kind: 'returned', note: `${note}: ${body.reason}`, amountCents: cents, now });

@@ -3,6 +3,7 @@ export {
   addRefund,
   changePayment,
   changeRefund,
+  forgetRefundReasons,
   type Payment,
   readPayment,
   readRefund,

@@ -77,3 +77,7 @@ export function readRefund(db: Db, id: string) {
 export async function changeRefund(tx: Db, id: string, change: Partial<Tables['refunds']>) {
   await tx.updateTable('refunds').set(change).where('id', '=', id).execute();
 }
+
+export async function forgetRefundReasons(tx: Db, orderIds: readonly string[]) {
+  await tx.updateTable('refunds').set({ reason: null }).where('orderId', 'in', orderIds).execute();
+}

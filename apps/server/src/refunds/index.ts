@@ -2,7 +2,14 @@ import { adminApi } from '@ferreteria/contract/admin';
 import { z } from 'zod';
 import { audit } from '../audit';
 import { addEvent, lockOrder, type OrderRecord, orderNumber } from '../orders';
-import { addRefund, changeRefund, type PaymentGateway, readPayment, readRefund } from '../payments';
+import {
+  addRefund,
+  changePayment,
+  changeRefund,
+  type PaymentGateway,
+  readPayment,
+  readRefund,
+} from '../payments';
 import {
   type Db,
   enqueue,
@@ -56,14 +63,15 @@ async function sendRefund({ db, clock, gateway }: Deps, refundId: string) {
   const { state, orderId, amountCents } = found(await readRefund(db, refundId));
   if (state !== 'pending') return;
   if (!gateway) throw new Error('No gateway is configured');
-  const outcome = await gateway.refund({
-    refundId,
-    amountCents,
-    reference: found((await readPayment(db, orderId)).reference),
+  const payment = await readPayment(db, orderId);
+  const outcome = await gateway.refund({ refundId, amountCents, reference: found(payment.reference) });
+  // A gateway also refuses when the money has gone back some other way, and then staff must not pay it again.
+  const charge = outcome === 'impossible' ? await gateway.findCharge(payment) : null;
+  const alreadyBack = charge && (charge.disputed || charge.refundedCents + amountCents > payment.paidCents);
+  await transact(db, async (tx) => {
+    await advanceRefund(tx, refundId, 'pending', outcome === 'refunded' ? 'refunded' : 'owed', clock.now());
+    if (alreadyBack) await changePayment(tx, payment, { attention: 'disputed' });
   });
-  await transact(db, (tx) =>
-    advanceRefund(tx, refundId, 'pending', outcome === 'refunded' ? 'refunded' : 'owed', clock.now()),
-  );
 }
 
 /** Asks the gateway now, so that the reply shows the refund made. If it is slow or down, the jobs finish the work. */
@@ -88,6 +96,11 @@ export function registerRefunds({ route }: Http, deps: Deps) {
       .selectAll('refunds')
       .select(['serial', 'contactName', 'contactPhone'])
       .where('refunds.state', '=', 'owed')
+      .where(
+        'orderId',
+        'not in',
+        db.selectFrom('payments').select('orderId').where('attention', '=', 'disputed'),
+      )
       .orderBy('refunds.createdAt');
     const { rows, total } = await readPage(owed, query.page);
     return {
@@ -99,7 +112,8 @@ export function registerRefunds({ route }: Http, deps: Deps) {
   route(adminApi.settleRefund, ({ params, staff }) =>
     transact(db, async (tx) => {
       const settled = await advanceRefund(tx, params.id, 'owed', 'paid_by_hand', clock.now());
-      if (!settled) throw new Refusal('wrong_state');
+      if (!settled || (await readPayment(tx, settled.order.id)).attention === 'disputed')
+        throw new Refusal('wrong_state');
       await audit(tx, {
         by: staff,
         action: 'refund.paid',

@@ -1,5 +1,9 @@
+import { sql } from 'kysely';
 import { batchesOf, type Tx } from '../platform';
 import { type Cause, lockStock, move, type Place, placeKey } from './ledger';
+
+/** Reserved goods leave in full even where the count, which stops at 0, fell by less. */
+const unitsMoved = sql<number>`case when kind in ('hand_over', 'missing', 'transfer') then reservedDelta else onHandDelta end`;
 
 /**
  * Sets what is on hand, goods set aside included, and never touches reservations. A count taken at
@@ -18,7 +22,7 @@ export async function recordCounts(
   for (const batch of countedAt < cause.now ? batchesOf(productIds) : []) {
     const sums = await tx
       .selectFrom('stock_movements')
-      .select((eb) => ['productId', 'branchId', eb.fn.sum<number>('onHandDelta').as('delta')])
+      .select((eb) => ['productId', 'branchId', eb.fn.sum<number>(unitsMoved).as('delta')])
       .where('productId', 'in', batch)
       .where('at', '>', countedAt)
       .where('kind', '!=', 'count')

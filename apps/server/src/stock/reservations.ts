@@ -99,19 +99,18 @@ export async function endReservations(tx: Tx, kind: 'release' | 'hand_over', cau
   );
 }
 
-/** Lets go of some units of a line, those at other branches first. */
+/** Lets go of some units of a line, those at `branchId` first and those at the lead branch last. */
 export async function releaseUnits(
   tx: Tx,
   line: Pick<Line, 'id' | 'qty'>,
-  { missing, leadBranchId }: { missing: boolean; leadBranchId: string },
+  { missing, branchId, leadBranchId }: { missing: boolean; branchId?: string | null; leadBranchId: string },
   cause: OrderCause,
 ) {
   const { held, onHand } = await takeReservations(tx, cause.orderId);
   const movements: Movement[] = [];
   let left = line.qty;
-  for (const reservation of held.toSorted(
-    (a, b) => Number(a.branchId === leadBranchId) - Number(b.branchId === leadBranchId),
-  )) {
+  const turn = (at: Reservation) => (at.branchId === branchId ? -1 : Number(at.branchId === leadBranchId));
+  for (const reservation of held.toSorted((a, b) => turn(a) - turn(b))) {
     const qty = reservation.lineId === line.id ? Math.min(left, reservation.qty) : 0;
     movements.push(ending({ ...reservation, qty }, missing ? 'missing' : 'release', onHand(reservation)));
     reservation.qty -= qty;

@@ -112,9 +112,10 @@ export const counterApi = {
   refundLine: endpoint({
     ...onOrder,
     path: '/api/admin/orders/:id/line-refunds',
-    summary: 'Refund units that have not left; `missing` also takes them off the count',
+    summary:
+      'Refund units that have not left; `missing` also takes them off the count at `branchId`, or at the lead branch',
     access: 'orders.correct',
-    body: lineCorrection.extend({ missing: z.boolean() }),
+    body: lineCorrection.extend({ missing: z.boolean(), branchId: id.nullish() }),
   }),
   returnLine: endpoint({
     ...onOrder,

@@ -1,9 +1,9 @@
 import { type AdminOrder, adminApi } from '@ferreteria/contract/admin';
 import { canMove, formatPesos, handOverStates } from '@ferreteria/domain';
-import { Button, Checkbox, Group, Text, TextInput } from '@mantine/core';
+import { Button, Checkbox, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { call } from '../../api/client';
 import { useAction } from '../../api/hooks';
-import { useStore } from '../../api/store';
+import { useBranches, useStore } from '../../api/store';
 import { useGeneralWords } from '../../i18n/general';
 import { FormButton, rowButton } from '../../ui/form';
 import { WholeInput } from '../../ui/inputs';
@@ -15,6 +15,10 @@ const lineForm = adminApi.refundLine.body.extend(adminApi.returnLine.body.shape)
 export function LineCorrection({ order, line }: { order: AdminOrder; line: AdminOrder['lines'][number] }) {
   const t = useWords();
   const general = useGeneralWords();
+  const { nameOf } = useBranches();
+  const sources = order.picks
+    .filter(({ lineId }) => lineId === line.id)
+    .map(({ branchId }) => ({ value: branchId, label: nameOf(branchId) }));
   const left = line.qty - line.refundedQty;
   if (left === 0 || order.state === 'cancelled' || order.state === 'awaiting_payment') return null;
   const hasLeft = [...handOverStates, 'delivered'].includes(order.state);
@@ -33,6 +37,7 @@ export function LineCorrection({ order, line }: { order: AdminOrder; line: Admin
         refundedQty: line.refundedQty,
         qty: 1,
         reason: '',
+        branchId: sources[0]?.value,
         missing: true,
         restock: true,
       }}
@@ -54,6 +59,9 @@ export function LineCorrection({ order, line }: { order: AdminOrder; line: Admin
             description={t('customerSees')}
             {...form.getInputProps('reason')}
           />
+          {sources.length > 1 && (
+            <NativeSelect label={general('branch')} data={sources} {...form.getInputProps('branchId')} />
+          )}
           <Checkbox label={t(shelfField)} {...form.getInputProps(shelfField, { type: 'checkbox' })} />
           <Text fw={600}>
             {t('refundAsk', { amount: formatPesos(form.values.qty * line.unitPriceCents) })}

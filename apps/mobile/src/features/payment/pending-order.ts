@@ -37,9 +37,9 @@ export const isSettled = (outcome: Outcome): outcome is Settled =>
 const undecidedStatuses = [401, 403, 426, 429];
 
 function outcomeOf(order: Order): Outcome {
+  if (order.state === 'cancelled') return { kind: 'declined', reason: order.declineReason ?? 'cancelled' };
   if (order.paymentStatus === 'paid' || order.paymentStatus === 'awaiting_cash')
     return { kind: 'placed', order };
-  if (order.state === 'cancelled') return { kind: 'declined', reason: order.declineReason ?? 'cancelled' };
   return { kind: 'waiting', order };
 }
 

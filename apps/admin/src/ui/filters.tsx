@@ -1,15 +1,18 @@
 import { Select, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { IconSearch } from '@tabler/icons-react';
-import { useSearchParams } from 'react-router';
+import { useLocation, useSearchParams } from 'react-router';
 
 /** Filters and the page number live in the address, so a list can be reloaded, shared and gone back to. */
 export function useFilters() {
   const [params, setParams] = useSearchParams();
+  const { pathname } = useLocation();
   return {
     get: (name: string) => params.get(name) ?? undefined,
     page: (name = 'page') => Math.max(1, Math.floor(Number(params.get(name))) || 1),
     set(name: string, value: string | null) {
+      // A search typed just before a row was opened must not bring the list back.
+      if (!window.location.pathname.endsWith(pathname)) return;
       const next = new URLSearchParams(window.location.search);
       next.delete('page');
       if (value) next.set(name, value);

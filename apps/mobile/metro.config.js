@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The cache is shared by every checkout on a machine, and DOM components put their absolute path in it.
+config.cacheVersion = __dirname;
+
 /** Imports that libraries make and this app never reaches, as [importing file, imported name]. */
 const unreached = [
   [/node_modules[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],

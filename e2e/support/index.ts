@@ -39,6 +39,14 @@ export const test = base.extend<{ office: (role: string) => Promise<Page> }, { s
 });
 
 export async function expectAccessible(page: Page) {
+  // Halfway through a transition, colours are not the ones that people read. Spinners never end.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) => playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
+  );
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -37,7 +38,8 @@ export function Sheet({ title, onClose, footer, flush, tall, children }: Props) 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On the web a fading modal has no role, focus trap or Escape until the fade ends.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

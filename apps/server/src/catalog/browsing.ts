@@ -1,9 +1,10 @@
 import { api, type Category, type Parsed, type Product, productsPerPage } from '@ferreteria/contract';
 import { illustrationUrl, pictureUrl } from '../pictures';
 import { found, type Http, isoTime } from '../platform';
+import { type Listed, orderings } from './listed';
 import type { Catalog } from './memory';
 import { pictureIds } from './products';
-import { type Listed, orderings, type Shelf } from './shelf';
+import type { Shelf } from './shelf';
 
 type Query = Parsed<typeof api.listProducts>['query'];
 
@@ -21,9 +22,6 @@ export function categoryOf(shelf: Shelf, id: string): Category[] {
     },
   ];
 }
-
-const spanish = new Intl.Collator('es');
-export const inMenuOrder = (a: Category, b: Category) => a.sort - b.sort || spanish.compare(a.name, b.name);
 
 function filterOf(
   shelf: Shelf,
@@ -44,8 +42,8 @@ function filterOf(
 }
 
 export function registerBrowsing({ route }: Http, catalog: Catalog) {
-  /** The first `limit` matches at least, in order. */
-  function find(query: Partial<Query>, limit: number) {
+  /** The first `limit` matches at least, in order; `withRest`, all the others after them. */
+  function find(query: Partial<Query>, limit: number, withRest = false) {
     const shelf = catalog.shelf();
     const filter = filterOf(shelf, query);
     if (!query.q) {
@@ -53,7 +51,7 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
       const products = filter ? all.filter(filter) : all;
       return { products, total: products.length, approximate: false, categoryIds: [] };
     }
-    const result = catalog.search(query.q, { filter, limit: query.sort ? Number.POSITIVE_INFINITY : limit });
+    const result = catalog.search(query.q, { filter, limit, withRest: withRest || Boolean(query.sort) });
     if (!filter && query.page === 1 && (result.total === 0 || result.approximate))
       catalog.reportMiss(query.q);
     return query.sort ? { ...result, products: result.products.toSorted(orderings[query.sort]) } : result;
@@ -80,10 +78,7 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
 
   route(api.listCategories, () => {
     const shelf = catalog.shelf();
-    return [...shelf.categories().keys()]
-      .flatMap((id) => categoryOf(shelf, id))
-      .filter(({ productCount }) => productCount > 0)
-      .sort(inMenuOrder);
+    return shelf.menu().flatMap(({ id }) => categoryOf(shelf, id));
   });
 
   route(api.listProducts, ({ query }) => {
@@ -99,7 +94,7 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
 
   route(api.listBrands, ({ query }) => {
     const counts = new Map<string, number>();
-    for (const { brand } of find(query, Number.POSITIVE_INFINITY).products)
+    for (const { brand } of find(query, 1, true).products)
       if (brand) counts.set(brand, (counts.get(brand) ?? 0) + 1);
     return {
       items: [...counts]

@@ -32,6 +32,11 @@ export async function readCategories(db: Db, ids?: readonly string[]) {
 }
 
 export type Categories = Awaited<ReturnType<typeof readCategories>>;
+export type Category = NonNullable<ReturnType<Categories['get']>>;
+
+const spanish = new Intl.Collator('es');
+export const inMenuOrder = (a: Pick<CategoryRow, 'sort' | 'name'>, b: typeof a) =>
+  a.sort - b.sort || spanish.compare(a.name, b.name);
 
 type WantedCategory = {
   name: string;

@@ -17,8 +17,7 @@ import {
   type StaffCaller,
   transact,
 } from '../platform';
-import { inMenuOrder } from './browsing';
-import { type CategoryRow, readCategories } from './categories';
+import { type CategoryRow, inMenuOrder, readCategories } from './categories';
 import type { Catalog } from './memory';
 
 const lock = (tx: Db, id: string) =>

@@ -2,6 +2,7 @@ import { api } from '@ferreteria/contract';
 import { expect, test } from 'vitest';
 import { transact } from '../platform';
 import { openStore } from '../testing';
+import { followShelf } from './following';
 import { fieldsOf, productRow, saveProducts } from './products';
 
 test('a large catalog reloads while the old one serves, and keeps what changes meanwhile', async () => {
@@ -27,4 +28,24 @@ test('a large catalog reloads while the old one serves, and keeps what changes m
     body: { productIds: [hammer.id, screws[0].id] },
   });
   expect(items).toMatchObject([{ availableQty: qty, priceCents: qty * 100 }, { priceCents: 50 }]);
+});
+
+test('a server that is starting keeps a count made after it read that product', async () => {
+  const store = await openStore();
+  const hammer = await store.stock({ name: 'Martillo', qty: 10 });
+  let counted: Promise<unknown> | undefined;
+  const db = store.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (result.rows.some((row) => row.productId === hammer.id))
+        counted ??= store.count(hammer, 'Centro', 3);
+      await counted;
+      return result;
+    },
+  });
+
+  const shelf = await followShelf({ ...store.services, db });
+
+  expect(counted).toBeDefined();
+  expect(shelf().products.get(hammer.id).availableQty).toBe(3);
 });

@@ -15,9 +15,9 @@ import {
   transact,
 } from '../platform';
 import { readCategories } from './categories';
+import { orderings } from './listed';
 import type { Catalog } from './memory';
-import { fieldsOf, inherited, type ProductRow, pictureIds, productRow, skuKey } from './products';
-import { orderings } from './shelf';
+import { fieldsOf, imageUrlOf, type ProductRow, pictureIds, productRow, skuKey } from './products';
 
 const maxPictures = 12;
 
@@ -26,7 +26,7 @@ async function present(db: Db, row: ProductRow): Promise<AdminProduct> {
     ...fieldsOf(row),
     id: row.id,
     version: row.version,
-    imageUrl: inherited(row, await readCategories(db, [row.categoryId])).imageUrl,
+    imageUrl: imageUrlOf(row, found((await readCategories(db, [row.categoryId])).get(row.categoryId))),
     pictures: pictureIds(row).map((id) => ({ id, url: pictureUrl(id, 'thumb') })),
   };
 }

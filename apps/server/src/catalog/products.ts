@@ -2,7 +2,7 @@ import type { ProductFields } from '@ferreteria/contract/admin';
 import { illustrationFor } from '../illustrations';
 import { illustrationUrl, pictureUrl } from '../pictures';
 import { batchesOf, type Db, flag, found, fromExcluded, newId, recordChange, type Tables } from '../platform';
-import { type Categories, readCategories } from './categories';
+import { type Category, readCategories } from './categories';
 
 export type ProductRow = Tables['products'];
 
@@ -68,19 +68,18 @@ export async function saveProducts(tx: Db, rows: readonly ProductRow[]) {
   await recordChange(tx, 'catalog', rows.length > patchLimit ? null : rows.map(({ id }) => id));
 }
 
-/** What a product takes from its category unless it has its own. */
-export function inherited(row: ProductRow, categories: Categories) {
-  const category = found(categories.get(row.categoryId));
+export function imageUrlOf(row: Pick<ProductRow, 'name' | 'pictures'>, category: Category) {
   const [picture] = pictureIds(row);
-  return {
-    categoryName: category.name,
-    imageUrl: picture
-      ? pictureUrl(picture, 'thumb')
-      : illustrationUrl(illustrationFor(row.name) ?? category.drawing),
-    installmentEligible: row.installments === null ? category.allowsInstallments : row.installments === 1,
-    noParcel: row.noParcel === null ? category.forbidsParcel : row.noParcel === 1,
-  };
+  return picture
+    ? pictureUrl(picture, 'thumb')
+    : illustrationUrl(illustrationFor(row.name) ?? category.drawing);
 }
+
+/** What a product takes from its category unless it has its own. */
+export const inheritedFlags = (row: Pick<ProductRow, 'installments' | 'noParcel'>, category: Category) => ({
+  installmentEligible: row.installments === null ? category.allowsInstallments : row.installments === 1,
+  noParcel: row.noParcel === null ? category.forbidsParcel : row.noParcel === 1,
+});
 
 export function sumByProduct(wanted: readonly { productId: string; qty: number }[]) {
   const quantities = new Map<string, number>();
@@ -109,6 +108,7 @@ export async function readCart(db: Db, wanted: readonly { productId: string; qty
     const row = byId.get(productId);
     if (!row) return [];
     const { sku, name, unit, weightGrams, volumeCm3 } = row;
+    const category = found(categories.get(row.categoryId));
     return {
       productId,
       qty,
@@ -118,7 +118,8 @@ export async function readCart(db: Db, wanted: readonly { productId: string; qty
       unit,
       weightGrams,
       volumeCm3,
-      ...inherited(row, categories),
+      imageUrl: imageUrlOf(row, category),
+      ...inheritedFlags(row, category),
     };
   });
 }

@@ -12,8 +12,12 @@ const maxPartialMatches = 200;
 /** SKUs, supplier codes and barcodes, with or without their punctuation. */
 export function createCodes<P extends Searchable>(productAt: (slot: number) => P | undefined) {
   const slotsByKey = new Map<string, number | number[]>();
-  const productsOf = (key: string) =>
-    [slotsByKey.get(key) ?? []].flat().flatMap((slot) => productAt(slot) ?? []);
+  function productsOf(key: string) {
+    const held = slotsByKey.get(key) ?? [];
+    return (typeof held === 'number' ? [held] : held)
+      .map(productAt)
+      .filter((product) => product !== undefined);
+  }
 
   return {
     add({ sku, code, barcode }: P, slot: number) {

@@ -1,4 +1,3 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import { createCodes } from './codes';
 import { createLexicon } from './lexicon';
 import { createMatcher, type Matches } from './matching';
@@ -6,6 +5,7 @@ import { measureWords, withoutContainer } from './packaging';
 import { createPostings } from './postings';
 import { productReader, type Searchable } from './product-terms';
 import { clausesOf } from './query';
+import { createRanking } from './ranking';
 import { createThesaurus, type Synonym } from './thesaurus';
 
 export { numberWords } from './number-words';
@@ -13,7 +13,13 @@ export { thingAt } from './packaging';
 export { plainText, tokensOf } from './tokens';
 export { conversionsOf, units } from './units';
 
-type SearchOptions<P> = { inStock(product: P): boolean; filter?(product: P): boolean; limit: number };
+export type SearchOptions<P> = {
+  inStock(product: P): boolean;
+  filter?(product: P): boolean;
+  limit: number;
+  /** The other matches follow the best `limit`, in no order. */
+  withRest?: boolean;
+};
 type Found<P> = {
   products: P[];
   total: number;
@@ -29,43 +35,10 @@ export type SearchIndex<P> = {
   remove(id: string): void;
 };
 
-/** The products of one category that go by one noun. A bare "tornillo" means the biggest such family. */
-type Family = { size: number; rarity: number };
-type Entry<P> = { product: P; family: Family };
-
 const outOfStockCost = 1.5;
-const productsPerBreath = 500;
 const maxCategories = 3;
 
-/**
- * The `limit` cheapest slots in order. A page needs no sort of every match, and `surcharge`, which is
- * slow to look up and never negative, is added only to those that still have a chance.
- */
-function cheapest(
-  slots: number[],
-  costs: Float32Array,
-  surcharge: (slot: number) => number,
-  limit: number,
-): number[] {
-  const costOf = (slot: number) => costs[slot] ?? 0;
-  const inOrder = (some: number[]) => some.sort((a, b) => costOf(a) - costOf(b) || a - b).slice(0, limit);
-  let kept: number[] = [];
-  let bar = Number.POSITIVE_INFINITY;
-  for (const slot of slots) {
-    if (costOf(slot) > bar) continue;
-    costs[slot] = costOf(slot) + surcharge(slot);
-    if (costOf(slot) > bar || kept.push(slot) < limit * 3) continue;
-    kept = inOrder(kept);
-    bar = costOf(kept.at(-1) ?? 0);
-  }
-  return inOrder(kept);
-}
-
-/** Indexes products in slices, so that requests go on being answered meanwhile. */
-export async function buildSearchIndex<P extends Searchable>(
-  products: readonly P[],
-  { synonyms }: { synonyms: readonly Synonym[] },
-): Promise<SearchIndex<P>> {
+export function createSearchIndex<P extends Searchable>(synonyms: readonly Synonym[]): SearchIndex<P> {
   const lexicon = createLexicon();
   // Known words are never taken for slips: "rollo" must not become "rojo" in a store without rolls.
   for (const word of measureWords) lexicon.learn(word);
@@ -74,44 +47,34 @@ export async function buildSearchIndex<P extends Searchable>(
   const language = { lexicon, postings, brands, thesaurus: createThesaurus(lexicon, synonyms) };
   const read = productReader(lexicon.learn);
   /** An edited product takes a new slot and leaves its old one empty. */
-  const entries: (Entry<P> | undefined)[] = [];
-  const handicaps: number[] = [];
+  const productAt: (P | undefined)[] = [];
   const slotsById = new Map<string, number>();
-  const families = new Map<string, Family>();
-  const codes = createCodes((slot) => entries[slot]?.product);
-  const match = createMatcher(postings, (slot) => entries[slot] !== undefined);
-
-  function resize(family: Family, by: number) {
-    family.size += by;
-    family.rarity = 5 / Math.log2(family.size + 2);
-  }
+  const ranking = createRanking();
+  const codes = createCodes((slot) => productAt[slot]);
+  const match = createMatcher(postings, (slot) => productAt[slot] !== undefined);
 
   function remove(id: string) {
-    const slot = slotsById.get(id) ?? -1;
-    const entry = entries[slot];
-    if (!entry) return;
-    resize(entry.family, -1);
-    entries[slot] = undefined;
+    const slot = slotsById.get(id);
+    if (slot === undefined) return;
+    slotsById.delete(id);
+    ranking.remove(slot);
+    productAt[slot] = undefined;
   }
 
   function put(product: P) {
     remove(product.id);
     const { roles, thing, brandTerms, handicap } = read(product);
-    const familyKey = `${product.categoryId} ${thing}`;
-    const family = families.get(familyKey) ?? { size: 0, rarity: 0 };
-    families.set(familyKey, family);
-    resize(family, 1);
-    const slot = entries.push({ product, family }) - 1;
-    handicaps.push(handicap);
+    const slot = productAt.push(product) - 1;
     slotsById.set(product.id, slot);
-    for (const [term, part] of roles) postings.add(term, slot, part);
+    ranking.add(`${product.categoryId} ${thing}`, handicap);
+    roles.forEach((part, term) => void postings.add(term, slot, part));
     brands.add(brandTerms.join(' '));
     codes.add(product, slot);
   }
 
   /** "Caja de herramientas" is a box, and "caja de pijas" is screws however they come. */
   function matchesOf(query: string): Matches {
-    const matchesFor = (words: string) => match(clausesOf(language, words), entries.length);
+    const matchesFor = (words: string) => match(clausesOf(language, words), productAt.length);
     const namesThing = ({ approximate, slots, isNamed }: Matches) => !approximate && slots.some(isNamed);
     const contents = withoutContainer(query);
     const meansContents =
@@ -119,17 +82,21 @@ export async function buildSearchIndex<P extends Searchable>(
     return matchesFor(meansContents ? contents : query);
   }
 
-  function byWords(query: string, { inStock, filter, limit }: SearchOptions<P>) {
+  function byWords(query: string, { inStock, filter, limit, withRest }: SearchOptions<P>) {
     const { slots, costs, approximate, isNamed } = matchesOf(query);
-    const passes = (entry: Entry<P> | undefined) => entry !== undefined && filter?.(entry.product);
-    const wanted = filter ? slots.filter((slot) => passes(entries[slot])) : slots;
-    for (const slot of wanted) costs[slot] = (costs[slot] ?? 0) + (handicaps[slot] ?? 0);
-    function surcharge(slot: number) {
-      const entry = entries[slot];
-      return entry ? entry.family.rarity + (inStock(entry.product) ? 0 : outOfStockCost) : 0;
-    }
-    const page = cheapest(wanted, costs, surcharge, limit);
-    const products = page.flatMap((slot) => entries[slot]?.product ?? []);
+    const holds = (test: (product: P) => boolean, slot: number) => {
+      const product = productAt[slot];
+      return product !== undefined && test(product);
+    };
+    const wanted = filter ? slots.filter((slot) => holds(filter, slot)) : slots;
+    const page = ranking.cheapest(
+      wanted,
+      costs,
+      (slot) => (holds(inStock, slot) ? 0 : outOfStockCost),
+      limit,
+    );
+    const listed = withRest ? [...new Set([...page, ...wanted])] : page;
+    const products = listed.map((slot) => productAt[slot]).filter((product) => product !== undefined);
     return {
       products,
       total: wanted.length,
@@ -139,7 +106,8 @@ export async function buildSearchIndex<P extends Searchable>(
   }
 
   function find(query: string, options: SearchOptions<P>) {
-    const { filter = () => true, limit } = options;
+    const { filter = () => true, withRest } = options;
+    const limit = withRest ? Number.POSITIVE_INFINITY : options.limit;
     const coded = codes.exactly(query).filter(filter);
     const worded = byWords(
       query,
@@ -157,11 +125,6 @@ export async function buildSearchIndex<P extends Searchable>(
     return matches.length > 0
       ? { products: matches.slice(0, limit), total: matches.length, approximate: false, incidental: false }
       : worded;
-  }
-
-  for (const [count, product] of products.entries()) {
-    put(product);
-    if (count % productsPerBreath === 0) await breathe();
   }
 
   return {

@@ -38,12 +38,13 @@ export function createLexicon() {
     termOf: (word: string) => terms.get(word) ?? termOf(word),
     /** Known words that are this one cut short, as a till writes "DESARM" or "REFORZ". No Spanish word ends so. */
     abbreviations(word: string): string[] {
-      const starts = Array.from({ length: Math.min(word.length, 12) - 5 }, (_, extra) =>
-        word.slice(0, 4 + extra),
-      );
-      return starts.flatMap(
-        (start) => (/[bcfgjmptv]$|[^t]ad$|[^aeiou][lnrsz]$|iz$/.test(start) && terms.get(start)) || [],
-      );
+      const found: string[] = [];
+      for (let length = 4; length < Math.min(word.length, 12) - 1; length++) {
+        const start = word.slice(0, length);
+        const term = terms.get(start);
+        if (term && /[bcfgjmptv]$|[^t]ad$|[^aeiou][lnrsz]$|iz$/.test(start)) found.push(term);
+      }
+      return found;
     },
     completions: (start: string) => [
       ...new Set(formsOf(start).flatMap((form) => [...tree.atPrefix(form).values()])),

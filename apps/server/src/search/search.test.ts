@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildSearchIndex, plainText, tokensOf } from '.';
+import { createSearchIndex, plainText, tokensOf } from '.';
 
 const shelves = {
   Martillos: ['Mango de repuesto para martillo', 'Juego de 3 martillos', 'Martillo de uña 16 oz'],
@@ -26,14 +26,15 @@ const products = Object.entries(shelves)
     departmentName: product.categoryName === 'Válvulas' ? 'Plomería' : '',
   }));
 
-async function openIndex(synonyms = []) {
-  const index = await buildSearchIndex(products, { synonyms });
+function openIndex(synonyms = []) {
+  const index = createSearchIndex(synonyms);
+  for (const product of products) index.put(product);
   const search = (query: string, options = {}) =>
     index.search(query, { inStock: () => true, limit: 20, ...options });
   const names = (query: string, options = {}) => search(query, options).products.map(({ name }) => name);
   return { index, search, names };
 }
-const { search, names } = await openIndex();
+const { search, names } = openIndex();
 
 test.each([
   [
@@ -110,13 +111,13 @@ test('a department finds the products of its categories', () => {
   expect(search('plomeria')).toMatchObject({ total: 2, categoryIds: ['Válvulas'] });
 });
 
-test('a taught word is understood, also misspelt', async () => {
-  const { names } = await openIndex([{ phrase: 'Chiquihuite', means: 'lona reforzada, espejo' }]);
+test('a taught word is understood, also misspelt', () => {
+  const { names } = openIndex([{ phrase: 'Chiquihuite', means: 'lona reforzada, espejo' }]);
   expect(names('chiquiuites')).toEqual(['Lona reforzada 4 x 4 m', 'Espejo para baño']);
 });
 
-test('an edited product is found by its new name only, and a removed one not at all', async () => {
-  const { index, names } = await openIndex();
+test('an edited product is found by its new name only, and a removed one not at all', () => {
+  const { index, names } = openIndex();
   index.put({ ...products[2], name: 'Hacha de leñador', categoryName: 'Hachas' });
   index.remove(products[0].id);
 

@@ -36,7 +36,7 @@ class ShopDialect extends MysqlDialect {
 
 // The modes are set so that the server's own cannot truncate values or change how text is escaped.
 const sessionSetup = [
-  "set session sql_mode = 'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY,NO_ENGINE_SUBSTITUTION', innodb_lock_wait_timeout = 120",
+  "set session sql_mode = 'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY,NO_ENGINE_SUBSTITUTION', innodb_lock_wait_timeout = 120, group_concat_max_len = 1000000",
   'set session transaction isolation level read committed',
 ];
 

@@ -90,6 +90,8 @@ export async function createServer({ config, log }: Platform): Promise<FastifyIn
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 1400,
+    // Handing a page of results to another thread costs more than compressing it.
+    syncThreshold: 32_768,
     globalDecompression: false,
     zlibOptions: { level: 4 },
   });

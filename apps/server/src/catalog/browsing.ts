@@ -43,7 +43,7 @@ function filterOf(
 
 export function registerBrowsing({ route }: Http, catalog: Catalog) {
   /** The first `limit` matches at least, in order; `withRest`, all the others after them. */
-  function find(query: Partial<Query>, limit: number, withRest = false) {
+  async function find(query: Partial<Query>, limit: number, withRest = false) {
     const shelf = catalog.shelf();
     const filter = filterOf(shelf, query);
     if (!query.q) {
@@ -51,7 +51,8 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
       const products = filter ? all.filter(filter) : all;
       return { products, total: products.length, approximate: false, categoryIds: [] };
     }
-    const result = catalog.search(query.q, { filter, limit, withRest: withRest || Boolean(query.sort) });
+    const search = await catalog.searcher();
+    const result = search(query.q, { filter, limit, withRest: withRest || Boolean(query.sort) });
     if (!filter && query.page === 1 && (result.total === 0 || result.approximate))
       catalog.reportMiss(query.q);
     return query.sort ? { ...result, products: result.products.toSorted(orderings[query.sort]) } : result;
@@ -81,9 +82,9 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
     return shelf.menu().flatMap(({ id }) => categoryOf(shelf, id));
   });
 
-  route(api.listProducts, ({ query }) => {
+  route(api.listProducts, async ({ query }) => {
     const end = query.page * productsPerPage;
-    const { products, total, approximate, categoryIds } = find(query, end);
+    const { products, total, approximate, categoryIds } = await find(query, end);
     return {
       categories: categoryIds.flatMap((id) => categoryOf(catalog.shelf(), id)),
       items: products.slice(end - productsPerPage, end).map((product) => catalog.item(product, query.branch)),
@@ -92,9 +93,9 @@ export function registerBrowsing({ route }: Http, catalog: Catalog) {
     };
   });
 
-  route(api.listBrands, ({ query }) => {
+  route(api.listBrands, async ({ query }) => {
     const counts = new Map<string, number>();
-    for (const { brand } of find(query, 1, true).products)
+    for (const { brand } of (await find(query, 1, true)).products)
       if (brand) counts.set(brand, (counts.get(brand) ?? 0) + 1);
     return {
       items: [...counts]

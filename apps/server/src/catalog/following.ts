@@ -19,6 +19,7 @@ export async function followShelf({ db, changes, log }: Pick<Platform, 'db' | 'c
       do {
         missed.everything = false;
         const fresh = await loadShelf(db);
+        if (shelf) await fresh.index;
         while (missed.readProducts.size + missed.readStock.size > 0) {
           for (const part of ['readProducts', 'readStock'] as const) {
             const ids = [...missed[part]];

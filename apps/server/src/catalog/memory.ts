@@ -6,6 +6,8 @@ import type { Listed } from './listed';
 
 export type Catalog = Awaited<ReturnType<typeof openCatalog>>;
 
+const inStock = (product: Listed) => product.availableQty > 0;
+
 /** The catalog in memory, following the database. Checkout reads the database instead. */
 export async function openCatalog(platform: Platform) {
   const shelf = await followShelf(platform);
@@ -54,8 +56,11 @@ export async function openCatalog(platform: Platform) {
       const product = shelf().products.get(id);
       return product?.active ? stocked(product) : undefined;
     },
-    search: (query: string, options: Omit<SearchOptions<Listed>, 'inStock'>) =>
-      shelf().index.search(query, { inStock: (product) => product.availableQty > 0, ...options }),
+    async searcher() {
+      const index = await shelf().index;
+      return (query: string, options: Omit<SearchOptions<Listed>, 'inStock'>) =>
+        index.search(query, { inStock, ...options });
+    },
     onMiss: (listener: (query: string) => void) => void missListeners.push(listener),
     reportMiss(query: string) {
       for (const listener of missListeners) listener(query);

@@ -10,6 +10,7 @@ import { stockReader } from './shelf-stock';
 const codeKey = (code: string) => code.toUpperCase().replace(/^0+(?=\d{7,}$)/, '');
 
 const loadBatch = 500;
+const indexBatch = 100;
 
 export type Shelf = Awaited<ReturnType<typeof loadShelf>>;
 
@@ -44,13 +45,19 @@ export async function loadShelf(db: Db) {
     return fresh;
   }
 
-  const index = createSearchIndex<Listed>(synonyms);
   const batchAfter = (id: string) =>
     selectProducts().where('id', '>', id).orderBy('id').limit(loadBatch).execute();
-  for (let rows = await batchAfter(''); rows.length > 0; await breathe()) {
-    const [fresh, next] = await Promise.all([put(rows), batchAfter(rows.at(-1)?.id ?? '')]);
-    for (const product of fresh) if (product.active) index.put(product);
-    rows = next;
+  for (let rows = await batchAfter(''); rows.length > 0; await breathe())
+    [, rows] = await Promise.all([put(rows), batchAfter(rows.at(-1)?.id ?? '')]);
+
+  const index = createSearchIndex<Listed>(synonyms);
+  async function fillIndex() {
+    let count = 0;
+    for (const product of products.values()) {
+      if (product.active) index.put(product);
+      if (++count % indexBatch === 0) await breathe();
+    }
+    return index;
   }
 
   /** Built on first use after a change. */
@@ -85,7 +92,8 @@ export async function loadShelf(db: Db) {
   return {
     branchIds,
     products,
-    index,
+    /** Only a search waits for it, so browsing and checkout start sooner. */
+    index: breathe().then(fillIndex),
     async readStock(ids: readonly string[]) {
       for (const batch of batchesOf(
         ids.flatMap((id) => products.get(id) ?? []),

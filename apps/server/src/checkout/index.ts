@@ -77,7 +77,8 @@ export async function checkOut(deps: CheckoutDeps, customerId: string, key: stri
   }
   const placed = payment !== undefined;
   if (!payment) {
-    record = found(await findOrderByKey(db, customerId, key));
+    // No record yet means that a request with the same key overtook this one.
+    record ??= found(await findOrderByKey(db, customerId, key));
     if (record.requestHash !== hash) throw new Refusal('key_reused');
     payment = await readPayment(db, record.id);
   }

@@ -16,10 +16,11 @@ export function registerListMatches({ route }: Http, { catalog }: { catalog: Cat
       const message = `text: a list may have ${maxCartLines} lines, and this one has ${items.length}`;
       throw new Refusal('invalid_request', { message, fields: { text: 'too_long' } });
     }
+    const search = await catalog.searcher();
     const lines: MatchedLine[] = [];
     let breathedAt = performance.now();
     for (const { text, words } of items) {
-      const line = matchLine(words, (query, limit) => catalog.search(query, { limit }));
+      const line = matchLine(words, (query, limit) => search(query, { limit }));
       const candidates = line.candidates.map(({ product, qty, packSize }) => ({
         ...catalog.item(product, body.branch),
         qty,

@@ -69,11 +69,11 @@ const isKnown = ({ postings, thesaurus }: Language, term: string) =>
   postings.count(term) > 0 || thesaurus.has(term);
 
 /** The guesses that name the most products cost the least. */
-function guessed(language: Language, terms: string[], cost: number): Reading[] {
+function guessed(language: Language, terms: readonly string[], cost: number): Reading[] {
   const { postings } = language;
   const weight = (term: string) => postings.thingCount(term) * 4 + postings.count(term);
   return terms
-    .sort((a, b) => weight(b) - weight(a))
+    .toSorted((a, b) => weight(b) - weight(a))
     .slice(0, maxGuesses)
     .flatMap((term, rank) => meaningsOf(language, [term], cost + Math.min(rank, 3)));
 }

@@ -1,10 +1,10 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Branch, Language } from '@ferreteria/contract';
 import { formatPesos, splitIva, subtotalOf } from '@ferreteria/domain';
 import PDFDocument from 'pdfkit';
 import type { CartLine } from '../catalog';
+import { fonts } from './fonts';
 import { wording } from './wording';
 
 type Quote = {
@@ -24,8 +24,7 @@ type Quote = {
 };
 type Pdf = PDFKit.PDFDocument;
 
-const fontFile = (name: string) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const [regular, bold] = [fontFile('DejaVuSansCondensed'), fontFile('DejaVuSansCondensed-Bold')];
+const [regular, bold] = ['regular', 'bold'];
 const [ink, muted, hairline] = ['#1c1917', '#57534e', '#d6d3d1'];
 
 // US Letter, in points.
@@ -139,11 +138,12 @@ export async function drawQuote(quote: Quote): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'LETTER',
     margins: { top, left, right: left, bottom: 792 - bottom },
-    font: regular,
+    font: '',
     bufferPages: true,
     lang: wording[quote.language].locale,
     info: { Title: quote.title ?? wording[quote.language].quote, Author: quote.store.name },
   });
+  pdf.registerFont(regular, fonts.regular).registerFont(bold, fonts.bold);
   drawLetterhead(pdf, quote);
   await drawLines(pdf, quote);
   drawTotals(pdf, quote);

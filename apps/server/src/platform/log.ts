@@ -21,7 +21,7 @@ function serializeError(error: unknown) {
 }
 
 export function createLog(level: string, destination?: DestinationStream): Log {
-  const log = pino(
+  return pino(
     {
       level,
       base: { pid: process.pid },
@@ -30,5 +30,4 @@ export function createLog(level: string, destination?: DestinationStream): Log {
     },
     destination,
   );
-  return log;
 }

@@ -1,7 +1,7 @@
 import { dayMs, hourMs, minuteMs } from '@ferreteria/domain';
 import { z } from 'zod';
 import { lockOrder } from '../orders';
-import { type Payment, readPayment } from '../payments';
+import { type Charge, type Payment, readPayment } from '../payments';
 import { type Db, enqueue, Refusal, transact } from '../platform';
 import { cancelOrder } from '../transitions';
 import { type PaymentDeps, recordVerdict } from './record';
@@ -29,19 +29,17 @@ export async function rereadPayment(deps: PaymentDeps, payment: Payment) {
   if (charge) await recordVerdict(deps, payment.orderId, charge);
 }
 
+/** Stands in for the verdict that the gateway will never give. */
+function voidCharge({ id, amountCents }: Payment, reference: string | null = null): Charge {
+  return { status: 'void', attemptId: id, reference: reference ?? '', amountCents, refundedCents: 0 };
+}
+
 /** Stops a payment at the gateway, as far as it can be, and records how it ended. */
 export async function abandonPayment(deps: PaymentDeps, payment: Payment) {
-  const neverMade = {
-    status: 'void',
-    attemptId: payment.id,
-    reference: '',
-    amountCents: payment.amountCents,
-    refundedCents: 0,
-  } as const;
   const charge = await requireGateway(deps).cancelCharge(payment);
   // Before the deadline, a request that the gateway has not seen may still be on its way there.
   if (charge || deps.clock.now() >= payment.createdAt + cardDeadlineMs)
-    await recordVerdict(deps, payment.orderId, charge ?? neverMade);
+    await recordVerdict(deps, payment.orderId, charge ?? voidCharge(payment));
 }
 
 /** Follows a payment until the gateway can bring no more news, and returns when to look again. */
@@ -73,12 +71,6 @@ export async function followPayment(
     if (unpaid) await cancelOrder(tx, order, 'expired', { actor: 'system', now });
   });
   if (now < payment.voucherExpiresAt + lateCashMs) return { againAt: now + 6 * hourMs };
-  await recordVerdict(deps, orderId, {
-    status: 'void',
-    attemptId: payment.id,
-    reference: payment.reference ?? '',
-    amountCents: payment.amountCents,
-    refundedCents: 0,
-  });
+  await recordVerdict(deps, orderId, voidCharge(payment, payment.reference));
   return undefined;
 }

@@ -30,11 +30,11 @@ export function importFile(
   );
 }
 
-/** Imports a price list and returns the SKUs of its good rows, as the file writes them. */
+/** Imports a price list and returns the SKUs, as written, of the good rows that it does not mark off sale. */
 export function importPriceList(platform: Platform, file: string): Promise<string[]> {
   return withFile(file, async (bytes) => {
-    const { preview, skus } = await runTask(platform, 'apply', { choices: {}, by }, { bytes });
+    const { preview, skusForSale } = await runTask(platform, 'apply', { choices: {}, by }, { bytes });
     requireApplied(preview);
-    return skus;
+    return skusForSale;
   });
 }

@@ -12,7 +12,7 @@ import { ownFields, type Patch, patchMaker, productsBySku, sourceOf } from './ch
 import type { Count, Entry } from './entries';
 import { looksUnfitForParcel } from './parcel-hints';
 
-export type Planned = { sku: string; id?: string; patch?: Patch; counts: Count[] };
+export type Planned = { sku: string; id?: string; patch?: Patch; counts: Count[]; offSale: boolean };
 
 const sampleSize = 100;
 /** A price that rises by this factor or more, or falls as far, is shown apart. */
@@ -135,7 +135,8 @@ export async function planImport(db: Db, { entries, problems, columns, allowParc
             oldPriceCents: before?.priceCents ?? null,
             fields: patch.fields,
           });
-        planned.push({ sku, id: before?.id, patch: differs ? patch : undefined, counts });
+        const offSale = stated.active === false;
+        planned.push({ sku, id: before?.id, patch: differs ? patch : undefined, counts, offSale });
       }
     }
   }

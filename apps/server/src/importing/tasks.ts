@@ -30,7 +30,8 @@ const tasks = {
       startedAt,
       onProgress: (done) => onProgress(staging + done * (1 - staging)),
     });
-    return { preview: staged.preview, problems: staged.problems, skus: staged.planned.map(({ sku }) => sku) };
+    const skusForSale = staged.planned.flatMap(({ sku, offSale }) => (offSale ? [] : sku));
+    return { preview: staged.preview, problems: staged.problems, skusForSale };
   },
   problems: async (
     { db, bytes, now }: Context,

@@ -16,13 +16,19 @@ export type StoreOptions = {
 
 function movableClock() {
   let aheadMs = 0;
+  let stoppedAt: number | undefined;
+  const base = () => stoppedAt ?? Date.now();
   return {
-    now: () => Date.now() + aheadMs,
+    now: () => base() + aheadMs,
     advance(ms: number) {
       aheadMs += ms;
     },
     set(time: string) {
-      aheadMs = Date.parse(time) - Date.now();
+      aheadMs = Date.parse(time) - base();
+    },
+    /** From now on it moves only when told to, so a test can stand on either side of one millisecond. */
+    freeze() {
+      stoppedAt = base();
     },
   };
 }

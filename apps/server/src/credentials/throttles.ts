@@ -1,9 +1,11 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { hourMs, minuteMs } from '@ferreteria/domain';
 import { type Platform, Refusal, transact } from '../platform';
 import { passwordMatches } from './passwords';
 import { digest } from './secrets';
 
 // Limits by address are generous, because a carrier puts many phones behind one.
+// An IPv6 subscriber can use any address of a /64, which `normalizeIP` counts as one.
 const limits = {
   accountTries: { max: 10, perMs: 15 * minuteMs },
   addressTries: { max: 300, perMs: 15 * minuteMs },
@@ -45,7 +47,7 @@ export function countSend(platform: Platform, recipient: string, address: string
       ? []
       : [
           ['recipientSends', recipient],
-          ['addressSends', address],
+          ['addressSends', normalizeIP(address)],
         ],
   );
 }
@@ -64,16 +66,17 @@ export async function throttledTry(
   address: string,
   attempt: () => Promise<boolean>,
 ) {
+  const network = normalizeIP(address);
   await spend(platform, [
     ['accountTries', account],
-    ['addressTries', address],
+    ['addressTries', network],
   ]);
   if (!(await attempt())) return false;
   await forgiveTries(platform, account);
   await platform.db
     .updateTable('throttles')
     .set((eb) => ({ count: eb('count', '-', 1) }))
-    .where('subject', '=', digest(platform, `addressTries ${address}`))
+    .where('subject', '=', digest(platform, `addressTries ${network}`))
     .execute();
   return true;
 }

@@ -29,6 +29,7 @@ test('every back-office route admits its roles, and no customer or stranger', as
     const admitted = [];
     for (const [who, caller] of Object.entries(callers)) {
       const { status } = await caller.send(endpoint, { params: nowhere });
+      expect(status, `${name} as ${who}`).toBeLessThan(500);
       if (status !== 401 && status !== 403) admitted.push(who);
     }
     const roles = endpoint.access === 'apiKey' ? '' : expected.find(([pattern]) => pattern.test(name))[1];

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { minuteMs } from '@ferreteria/domain';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import {
@@ -19,6 +20,7 @@ import {
 import { openStore } from '../testing';
 import { runCommand } from '../testing/command';
 import { emptyDatabase, scratchFolder } from '../testing/database';
+import { openTrade } from '../testing/trade';
 import { backUp, restore } from '.';
 
 const sqlite = () => emptyDatabase('');
@@ -42,6 +44,18 @@ async function backupOf(store) {
   const file = newFile();
   await backUp(store.services, file);
   return file;
+}
+
+/** Runs `rival` after each of the backup's reads, from its first table on. */
+async function backupInterruptedBy(store, rival: () => Promise<unknown>) {
+  let firstTableRead = false;
+  const reader = await openPlatform(readConfig(store.env), true, {
+    async onQuery({ query }) {
+      firstTableRead ||= /order by .* limit \?$/.test(query.sql) && /^select .*\n/.test(query.sql);
+      if (firstTableRead && !/from .changes.\s+where/.test(query.sql)) await rival();
+    },
+  });
+  return backupOf({ services: reader }).finally(reader.close);
 }
 
 function edit(file, change) {
@@ -102,15 +116,7 @@ test('a backup holds one moment although the store is written to between its rea
       await saveFile(tx, { id, contentType: 'text/plain', bytes: Buffer.from(id), createdAt: 0 });
       await tx.insertInto('stock').values({ productId: id, branchId: id, onHand: 1, reserved: 0 }).execute();
     });
-  let firstTableRead = false;
-  const reader = await openPlatform(readConfig(store.env), true, {
-    async onQuery({ query }) {
-      firstTableRead ||= /order by .* limit \?$/.test(query.sql) && /^select .*\n/.test(query.sql);
-      if (firstTableRead && !/from .changes.\s+where/.test(query.sql)) await write();
-    },
-  });
-  const file = await backupOf({ services: reader });
-  await reader.close();
+  const file = await backupInterruptedBy(store, write);
 
   const copy = await sqlite();
   await restore(readConfig(copy), file);
@@ -118,6 +124,46 @@ test('a backup holds one moment although the store is written to between its rea
   expect(writes).toBeGreaterThan(10);
   expect(await everyTable(await open(copy))).toEqual(before);
 });
+
+test.each([
+  ['before', 'cancelled'],
+  ['after', 'paid'],
+])(
+  'a backup begun %s a charge, while other orders are paid and refunded, restores to a store that adds up',
+  async (when, state) => {
+    const { store, hammer, customer } = await openTrade({ qty: 500 });
+    const rival = await store.shopper();
+    await rival.buy(hammer);
+    let sold = 0;
+    async function trade() {
+      const order = await rival.buy(hammer);
+      if (sold++ % 2) await rival.cancel(order);
+    }
+    let backup: Promise<string>;
+    const stopIntercepting = store.intercept('charge', async (charge) => {
+      stopIntercepting();
+      if (when === 'after') await charge();
+      backup = backupInterruptedBy(store, trade);
+      return backup.then(charge);
+    });
+    // Checkout must wait for the backup, however slow the machine.
+    store.services.waitBriefly = (work) => work;
+    await customer.buy(hammer);
+    const env = await emptyDatabase();
+
+    await restore(readConfig(env), await backup);
+
+    expect(sold).toBeGreaterThan(10);
+    expect(await runCommand(['check'], env)).toEqual({ code: 0, output: 'Stock and money add up.\n' });
+    const restored = await openStore({ env });
+    await restored.wait(31 * minuteMs);
+    expect(await restored.db.selectFrom('orders').select('state').orderBy('createdAt').execute()).toEqual([
+      { state: 'paid' },
+      { state },
+    ]);
+    expect(await restored.check()).toEqual([]);
+  },
+);
 
 test('a restored demo stays a demo', async () => {
   const file = await backupOf(await openStore());

@@ -117,6 +117,30 @@ test.each([
   },
 );
 
+test('a slow card reading uses up the wait for the charge: the answer is 202, and the order is then paid', async () => {
+  const { store, hammer, customer } = await openTrade();
+  const waits = vi.spyOn(store.services, 'waitBriefly');
+  const now = performance.now.bind(performance);
+  store.intercept('readCard', (read) => {
+    const later = vi.spyOn(performance, 'now').mockImplementation(() => now() + 5900);
+    onTestFinished(() => later.mockRestore());
+    return read();
+  });
+  let answerCharge: () => void;
+  const held = new Promise<void>((resolve) => {
+    answerCharge = resolve;
+  });
+  store.intercept('charge', (charge) => held.then(charge));
+
+  const { status, body } = await customer.tryToBuy(hammer).finally(answerCharge);
+
+  expect([status, body.state]).toEqual([202, 'awaiting_payment']);
+  expect(waits.mock.calls.map(([, ms]) => ms)).toEqual([6000, 500]);
+  await Promise.all(waits.mock.calls.map(([work]) => work));
+  expect((await customer.order(body)).state).toBe('paid');
+  expect((await store.gatewayTotals()).charges).toBe(1);
+});
+
 test("a customer's cancel and two clerks' prepare have one winner", async () => {
   const { store, hammer, customer } = await openTrade({ qty: 12 });
   const clerks = await times(2, () => store.staff('clerk'));

@@ -40,3 +40,60 @@ test.each(['EKU9002313C9', 'EKU9013173C9', 'EKU9003173CZ', 'EK9003173C9'])('%s i
 test('a wrong check digit is noticed, and leaves the shape valid', () => {
   expect([rfcKind('EKU9003173C8'), rfcCheckDigitMatches('EKU9003173C8')]).toEqual(['company', false]);
 });
+
+const sixDigits = (date: Date) => date.toISOString().slice(2, 10).replaceAll('-', '');
+const rfcParts = fc.record({
+  letters: fc.stringMatching(/^[A-ZÑ&]{3,4}$/),
+  date: fc
+    .date({ min: new Date('1930-01-01'), max: new Date('2029-12-31'), noInvalidDate: true })
+    .map(sixDigits),
+  key: fc.stringMatching(/^[A-Z\d]{2}[\dA]$/),
+});
+
+test('an RFC reads the same in any case, grouping and composition, and its letters tell its kind', () => {
+  fc.assert(
+    fc.property(
+      rfcParts,
+      fc.constantFrom('', ' ', '-', '.', ' - '),
+      fc.constantFrom('NFC', 'NFD'),
+      ({ letters, date, key }, gap, form) => {
+        const rfc = cleanRfc(` ${[letters.toLowerCase(), date, key].join(gap)}\n`.normalize(form));
+        expect([rfc, rfcKind(rfc)]).toEqual([
+          letters + date + key,
+          letters.length === 4 ? 'person' : 'company',
+        ]);
+      },
+    ),
+  );
+});
+
+test('an RFC is accepted only on a day that the calendar has', () => {
+  const upTo = (max: number) => fc.oneof(fc.nat(99), fc.nat(max), fc.integer({ min: max - 4, max }));
+  fc.assert(
+    fc.property(rfcParts, fc.nat(99), upTo(13), upTo(32), ({ letters, key }, year, month, day) => {
+      const days = [0, 31, year % 4 ? 28 : 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31][month] ?? 0;
+      const date = [year, month, day].map((part) => String(part).padStart(2, '0')).join('');
+      expect(rfcKind(letters + date + key) !== null).toBe(day >= 1 && day <= days);
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+test('exactly one check digit fits an RFC, and a slip in one digit of the date changes it', () => {
+  const fitting = (stem: string) => [...'0123456789A'].filter((last) => rfcCheckDigitMatches(stem + last));
+  fc.assert(
+    fc.property(
+      rfcParts,
+      fc.nat(5),
+      fc.integer({ min: 1, max: 9 }),
+      ({ letters, date, key }, place, slip) => {
+        const slipped = [...date]
+          .map((digit, at) => (at === place ? (Number(digit) + slip) % 10 : digit))
+          .join('');
+        const right = fitting(letters + date + key.slice(0, 2));
+        expect(right).toHaveLength(1);
+        expect(fitting(letters + slipped + key.slice(0, 2))).not.toEqual(right);
+      },
+    ),
+  );
+});

@@ -1,6 +1,6 @@
 import { api } from '@ferreteria/contract';
-import { forgetTokensOf, hashPassword, tryPassword } from '../credentials';
-import { flag, found, type Http, Refusal, refuseDuplicate, transact } from '../platform';
+import { forgetTokensOf, hashChangedPassword } from '../credentials';
+import { flag, found, type Http, refuseDuplicate, transact } from '../platform';
 import { type Customer, changeCustomer, findCustomer, userOf } from './customers';
 import { type AccountDeps, requireCode, sendCode } from './proofs';
 import { endSessionsOf, savePushToken } from './sessions';
@@ -25,10 +25,7 @@ export function registerProfile({ route }: Http, deps: AccountDeps) {
 
   route(api.changePassword, async ({ customer, body, request }) => {
     const { email, passwordHash: current } = await read(customer.id);
-    if (!(await tryPassword(deps, email ?? customer.id, request.ip, current, body.currentPassword))) {
-      throw new Refusal('wrong_password', { fields: { currentPassword: 'wrong_password' } });
-    }
-    const passwordHash = await hashPassword(body.password);
+    const passwordHash = await hashChangedPassword(deps, email ?? customer.id, request.ip, current, body);
     await transact(db, async (tx) => {
       await changeCustomer(tx, customer.id, { passwordHash });
       await endSessionsOf(tx, customer.id, customer.sessionId);

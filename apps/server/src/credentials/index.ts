@@ -3,7 +3,7 @@ import type { Db, Http, Platform } from '../platform';
 
 export { hashPassword } from './passwords';
 export { digest, dropSecret, keepSecret, newCode, newToken, redeemCode, redeemToken } from './secrets';
-export { countSend, forgiveTries, throttledTry, tryPassword } from './throttles';
+export { countSend, forgiveTries, hashChangedPassword, throttledTry, tryPassword } from './throttles';
 
 export async function forgetTokensOf(db: Db, ownerId: string) {
   await db.deleteFrom('one_time_secrets').where('ownerId', '=', ownerId).execute();

@@ -71,6 +71,22 @@ test.each([
   },
 );
 
+test.each([
+  ['customer', api.changePassword, (store) => store.customer()],
+  ['member of staff', adminApi.changePassword, (store) => store.staff('clerk')],
+])(
+  'a %s changes a password only with the current one, which takes 10 tries',
+  async (_who, endpoint, signIn) => {
+    const person = await signIn(await openStore());
+    const changeFrom = (currentPassword: string) =>
+      person.send(endpoint, { body: { currentPassword, password: 'otra-clave-larga' } });
+
+    expect((await changeFrom(password)).status).toBe(204);
+    for (let tries = 0; tries < 10; tries++) expect((await changeFrom(password)).code).toBe('wrong_password');
+    expect((await changeFrom('otra-clave-larga')).code).toBe('too_many_tries');
+  },
+);
+
 test('an address has 300 wrong tries in 15 minutes; right ones are free, and refused ones lock no account', async () => {
   const { store, from, burst } = await openBehindProxy();
   const body = { email: (await store.customer()).user.email, password };

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { hourMs, minuteMs } from '@ferreteria/domain';
 import { type Platform, Refusal, transact } from '../platform';
-import { passwordMatches } from './passwords';
+import { hashPassword, passwordMatches } from './passwords';
 import { digest } from './secrets';
 
 // Limits by address are generous, because a carrier puts many phones behind one.
@@ -89,4 +89,17 @@ export function tryPassword(
   password: string,
 ) {
   return throttledTry(platform, account, address, () => passwordMatches(passwordHash, password));
+}
+
+/** The new password's hash, for someone who knows the current one. */
+export async function hashChangedPassword(
+  platform: Platform,
+  account: string,
+  address: string,
+  currentHash: string | null,
+  { currentPassword, password }: { currentPassword: string; password: string },
+) {
+  if (!(await tryPassword(platform, account, address, currentHash, currentPassword)))
+    throw new Refusal('wrong_password', { fields: { currentPassword: 'wrong_password' } });
+  return hashPassword(password);
 }

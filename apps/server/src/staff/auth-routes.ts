@@ -1,7 +1,14 @@
 import { adminApi } from '@ferreteria/contract/admin';
 import { dayMs } from '@ferreteria/domain';
 import { audit } from '../audit';
-import { hashPassword, keepSecret, newToken, redeemToken, tryPassword } from '../credentials';
+import {
+  hashChangedPassword,
+  hashPassword,
+  keepSecret,
+  newToken,
+  redeemToken,
+  tryPassword,
+} from '../credentials';
 import { type Http, type Platform, Refusal, transact } from '../platform';
 import { addStaff, readOwners, throttleName } from './members';
 import { endSession, endSessionsOf, requireOwnSite, sessionHash, startSession } from './sessions';
@@ -70,10 +77,7 @@ export function registerStaffAuth({ route }: Http, platform: Platform) {
       .selectAll()
       .where('id', '=', staff.id)
       .executeTakeFirstOrThrow();
-    if (!(await tryPassword(platform, throttleName(email), request.ip, current, body.currentPassword))) {
-      throw new Refusal('wrong_password', { fields: { currentPassword: 'wrong_password' } });
-    }
-    const passwordHash = await hashPassword(body.password);
+    const passwordHash = await hashChangedPassword(platform, throttleName(email), request.ip, current, body);
     await transact(db, async (tx) => {
       await tx.updateTable('staff').set({ passwordHash }).where('id', '=', staff.id).execute();
       await endSessionsOf(tx, staff.id, sessionHash(platform, request));

@@ -157,7 +157,7 @@ test.each([
     expect(await runCommand(['check'], env)).toEqual({ code: 0, output: 'Stock and money add up.\n' });
     const restored = await openStore({ env });
     await restored.wait(31 * minuteMs);
-    expect(await restored.db.selectFrom('orders').select('state').orderBy('createdAt').execute()).toEqual([
+    expect(await restored.db.selectFrom('orders').select('state').orderBy('serial').execute()).toEqual([
       { state: 'paid' },
       { state },
     ]);

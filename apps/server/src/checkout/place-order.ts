@@ -184,6 +184,7 @@ export async function placeOrder(
       subtotalCents,
       shippingCents,
       totalCents,
+      ivaPercent: settings.ivaPercent,
       taxProfileId: body.taxProfileId ?? null,
       toForget: 0,
       createdAt: now,

@@ -26,7 +26,7 @@ const withOrders = (db: Db) =>
     .selectFrom('invoices')
     .innerJoin('orders', 'orders.id', 'invoices.orderId')
     .selectAll('invoices')
-    .select((eb) => ['serial', netCents(eb).as('netCents')]);
+    .select((eb) => ['serial', 'ivaPercent', netCents(eb).as('netCents')]);
 
 const readRow = async (db: Db, orderId: string) =>
   found(await withOrders(db).where('orderId', '=', orderId).executeTakeFirst());
@@ -93,7 +93,6 @@ export function registerStaffRoutes({ route }: Http, { db, clock }: Platform) {
 
   route(adminApi.getInvoiceSheet, async ({ params: { id } }) => {
     const row = await readRow(db, id);
-    const { ivaPercent } = await readSettings(db);
     const { card } = await db
       .selectFrom('payments')
       .select('card')
@@ -101,9 +100,9 @@ export function registerStaffRoutes({ route }: Http, { db, clock }: Platform) {
       .executeTakeFirstOrThrow();
     return {
       ...present(row),
-      ...splitIva(row.netCents, ivaPercent),
+      ...splitIva(row.netCents, row.ivaPercent),
       paymentForm: paymentFormOf(card),
-      lines: await readConcepts(db, id, row.netCents, ivaPercent),
+      lines: await readConcepts(db, id, row.netCents, row.ivaPercent),
     };
   });
 

@@ -19,6 +19,7 @@ function readMovements(db: Db, { from, until }: { from: number; until: number })
       .leftJoin('invoices', 'invoices.orderId', 'orders.id')
       .select([
         'serial',
+        'ivaPercent',
         'branches.name as branch',
         'method',
         'card',
@@ -52,13 +53,13 @@ function readMovements(db: Db, { from, until }: { from: number; until: number })
 
 /** Payments count in the month they arrived and refunds in the month they were granted. The summary is the sum of the rows. */
 export async function readMonth(db: Db, month: string, language: Language): Promise<Workbook> {
-  const { timeZone, ivaPercent } = await readSettings(db);
+  const { timeZone } = await readSettings(db);
   const words = wording[language];
   const movements = await readMovements(db, monthSpan(month, timeZone));
-  const taxed = <Row extends { cents: number }>(row: Row, sign: number) => ({
+  const taxed = <Row extends { cents: number; ivaPercent: number }>(row: Row, sign: number) => ({
     ...row,
     cents: sign * row.cents,
-    ...splitIva(sign * row.cents, ivaPercent),
+    ...splitIva(sign * row.cents, row.ivaPercent),
   });
   const payments = movements.payments.map((row) => taxed(row, 1));
   const refunds = movements.refunds.map((row) => taxed(row, -1));

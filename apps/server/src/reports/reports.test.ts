@@ -32,7 +32,7 @@ async function tradeAcrossMidnight() {
     );
     return Object.fromEntries(sheets.map(({ sheet, data }) => [sheet, data.slice(1)]));
   }
-  return { store, accountant, washer, hammer, month };
+  return { store, accountant, washer, hammer, invoiced, month };
 }
 
 test("months are cut at the store's midnight, and each summary is the sum of its rows", async () => {
@@ -91,5 +91,22 @@ test('the overview tells the same payments by day, branch and method, and warns 
     branchId: store.branch('Lerdo'),
     orders: 2,
     salesCents: 56_703,
+  });
+});
+
+test('a new IVA rate applies to later orders, and leaves earlier months and invoices as they were', async () => {
+  const { store, accountant, hammer, invoiced, month } = await tradeAcrossMidnight();
+  const january = await month('2027-01');
+
+  await store.settings({ ivaPercent: 8 });
+  await (await store.shopper()).buy(hammer, { pickup: 'Lerdo' });
+
+  expect(await month('2027-01')).toEqual(january);
+  expect((await month('2027-02')).Payments.map((row) => row.slice(-3))).toEqual([
+    [325.88, 52.14, 378.02],
+    [175.01, 14, 189.01],
+  ]);
+  expect(await accountant.call(adminApi.getInvoiceSheet, { params: invoiced })).toMatchObject({
+    ivaCents: 4823,
   });
 });

@@ -1,4 +1,4 @@
-import { createTable, id, integer, nullable, type SchemaDb, serial, text, varchar } from './schema';
+import { createTable, id, integer, nullable, real, type SchemaDb, serial, text, varchar } from './schema';
 
 const word = varchar(32);
 const card = { brand: word, last4: varchar(4), funding: word, expMonth: integer, expYear: integer };
@@ -57,6 +57,7 @@ export async function up(db: SchemaDb) {
       trackingUrl: nullable(text),
       subtotalCents: integer,
       shippingCents: integer,
+      ivaPercent: real,
       totalCents: integer,
       taxProfileId: nullable(id),
       lastEvent: integer,

@@ -42,6 +42,8 @@ export type OrdersTables = {
     trackingUrl: string | null;
     subtotalCents: number;
     shippingCents: number;
+    /** The rate when it was placed, which a later change of the setting leaves alone. */
+    ivaPercent: number;
     totalCents: number;
     taxProfileId: string | null;
     lastEvent: number;

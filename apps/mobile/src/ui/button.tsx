@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   low: { paddingVertical: 3 },
   stack: { alignItems: 'center' },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   beforeAmount: { flexGrow: 1, textAlign: 'left', fontSize: 16 },
   square: {
     width: minTarget,

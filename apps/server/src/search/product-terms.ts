@@ -56,19 +56,15 @@ export function productReader(learn: (word: string) => string) {
     for (const [at, token] of tokens.entries()) {
       if (typeof token === 'object') {
         const isPackSize = at < start || token.unit === 'pc';
-        const part = isPackSize
-          ? role.packSize
-          : sized
-            ? role.laterSize
-            : words > 2
-              ? role.farSize
-              : role.size;
+        // An elbow's angle may stand before or after its size, and is no second size.
+        const isAngle = token.unit === 'deg';
+        const place = sized ? role.laterSize : words > 2 ? role.farSize : role.size;
+        const part = isPackSize ? role.packSize : isAngle ? role.size : place;
         add(numberTerm(token.value), part);
         add(sizeTerm(token), part);
         const side = tokens[at - 1] === 'x' || tokens[at - 1] === 'a' ? tokens[at - 2] : undefined;
         if (typeof side === 'object') add(pairTerm(side, token), role.size);
-        // An elbow's angle comes before its size.
-        sized ||= !isPackSize && token.unit !== 'deg';
+        sized ||= !isPackSize && !isAngle;
       } else if (token === 'para' || token === 'p') fits = true;
       else if (isFiller(token)) continue;
       else if (at < start) add(learn(token), role.packaging);

@@ -12,6 +12,7 @@ const shelves = {
   Tornillería: ['Bolsa con 100 pijas inox #8 x 1"', 'Bolsa con 8 pijas #10 x 1"'],
   Lonas: ['Lona 4 x 2 m', 'Lona 2 x 4 m', 'Lona reforzada 4 x 4 m', 'Manguera de 50 cm'],
   Pinturas: ['Pintura en aerosol, rojo', 'Pintura en aerosol, negro', 'Flexómetro 5 m'],
+  Cobre: ['Codo de cobre de 3/8" a 45°, soldable', 'Codo de cobre de 3/8" a 90°, soldable'],
   Letreros: ['Número 3 de latón'],
 };
 const products = Object.entries(shelves)
@@ -47,6 +48,7 @@ test.each([
     'codo 1/2; codo ½; codos de media; codo 1/2”; codo de media pulgada; codo 90 1/2; codo 0.5 in',
   ],
   ['Codo 90° CPVC 1-1/2"', 'codo 1 1/2; codo 1½; codo de pulgada y media; codo de una y media'],
+  ['Codo de cobre de 3/8" a 90°, soldable', 'codo 3/8; codos de cobre; codo 90 3/8'],
   ['Codo 45° CPVC 1/2"', 'codo 45; codo de 45 grados'],
   ['Llave combinada 13 mm', 'llave 13mm; yave 13 milímetros; llave del trece; llave mixta 13'],
   ['Llave combinada 17 mm', 'acerix; llave acerix'],

@@ -128,8 +128,8 @@ function CartSummary() {
   return (
     <View style={layout.inset}>
       <View>
-        <Row>
-          <Text variant="titleMedium" style={layout.fill}>
+        <Row wrap>
+          <Text variant="titleMedium" style={{ flexGrow: 1 }}>
             {t('cart.subtotal', { count: buyable.length })}
           </Text>
           <Money cents={subtotalCents} variant="headlineSmall" />

@@ -2,7 +2,7 @@ import type { Order } from '@ferreteria/contract';
 import { formatPesos } from '@ferreteria/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openPage } from '@/device/open-page';
 import { useDates } from '@/i18n/dates';
 import { Button } from '@/ui/button';
@@ -54,12 +54,16 @@ export function Voucher({ order, reference }: { order: Order; reference: string 
   );
 }
 
+/** With less room than this the QR goes below, so that the code stays on one line. */
+const codeWidth = 135;
+
 export function PickupCode({ code, ready }: { code: string; ready: boolean }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <Row wrap gap="md" style={styles.middle}>
-        <View style={styles.words}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: codeWidth * fontScale }}>
           <Heading variant="labelLarge" tone="muted">
             {t('orders.pickupCode')}
           </Heading>
@@ -79,6 +83,5 @@ export function PickupCode({ code, ready }: { code: string; ready: boolean }) {
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   middle: { justifyContent: 'center' },
-  words: { flexGrow: 1, flexBasis: 135 },
   code: { letterSpacing: 2 },
 });

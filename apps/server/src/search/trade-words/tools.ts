@@ -7,7 +7,7 @@ desarmador de paleta > desarmador plano
 desarmador electrico, desarmador inalambrico, atornillador > atornillador, destornillador inalambrico, destornillador electrico, taladro destornillador
 phillips = cruz
 flexometro = cinta metrica
-cinta de medir, cinta medidora, huincha, metro, wincha > flexometro, cinta metrica, cinta larga
+cinta de medir, cinta medidora, huincha, metro, metro de medir, wincha > flexometro, cinta metrica, cinta larga
 vernier, pie de rey > calibrador vernier, calibrador
 nivel de gota, nivel de burbuja, nivel de mano > nivel aluminio, nivel
 chocla, chalk line, reventon, tira lineas > tiralineas

@@ -1,6 +1,6 @@
 import { api } from '@ferreteria/contract';
 import { expect, test } from 'vitest';
-import { transact } from '../platform';
+import { recordChange, transact } from '../platform';
 import { openStore } from '../testing';
 import { followShelf } from './following';
 import { fieldsOf, productRow, saveProducts } from './products';
@@ -48,4 +48,18 @@ test('a server that is starting keeps a count made after it read that product', 
 
   expect(counted).toBeDefined();
   expect(shelf().products.get(hammer.id).availableQty).toBe(3);
+});
+
+test('a count of the whole store is read into the catalog that is already in memory', async () => {
+  const store = await openStore();
+  const { catalog, changes } = store.services;
+  const hammer = await store.stock({ name: 'Martillo', qty: 10 });
+  const before = catalog.shelf();
+
+  await store.db.updateTable('stock').set({ onHand: 4 }).where('onHand', '=', 10).execute();
+  await recordChange(store.db, 'stock', null);
+  await changes.catchUp();
+
+  expect(catalog.shelf()).toBe(before);
+  expect(catalog.stockedById(hammer.id).availableQty).toBe(4);
 });

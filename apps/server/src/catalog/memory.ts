@@ -13,34 +13,19 @@ export async function openCatalog(platform: Platform) {
   const shelf = await followShelf(platform);
   const missListeners: ((query: string) => void)[] = [];
 
-  function item(product: Listed, branchId?: string): ProductItem {
-    const {
-      id,
-      sku,
-      name,
-      brand,
-      unit,
-      priceCents,
-      categoryId,
-      imageUrl,
-      installmentEligible,
-      availableQty,
-    } = product;
-    const branchQty = branchId ? (product.stock[shelf().branchIds.indexOf(branchId)] ?? 0) : undefined;
-    return {
-      id,
-      sku,
-      name,
-      brand,
-      unit,
-      priceCents,
-      categoryId,
-      imageUrl,
-      installmentEligible,
-      availableQty,
-      branchQty,
-    };
-  }
+  const item = (product: Listed, branchId?: string): ProductItem => ({
+    id: product.id,
+    sku: product.sku,
+    name: product.name,
+    brand: product.brand,
+    unit: product.unit,
+    priceCents: product.priceCents,
+    categoryId: product.categoryId,
+    imageUrl: product.imageUrl,
+    installmentEligible: product.installmentEligible,
+    availableQty: product.availableQty,
+    branchQty: branchId ? (product.stock[shelf().branchIds.indexOf(branchId)] ?? 0) : undefined,
+  });
 
   const stocked = (product: Listed): StockedProduct =>
     Object.assign(item(product), {

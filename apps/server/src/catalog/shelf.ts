@@ -1,13 +1,12 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { batchesOf, type Db, found } from '../platform';
-import { createSearchIndex } from '../search';
+import { createSearchIndex, withoutBarcodePadding } from '../search';
 import { readBranches, readSettings } from '../store';
 import { inMenuOrder, readCategories } from './categories';
 import { Listed, type ListedRow, listedColumns, orderings, textPool } from './listed';
 import { stockReader } from './shelf-stock';
 
-/** A scanner may report the same GTIN with or without leading zeros. */
-const codeKey = (code: string) => code.toUpperCase().replace(/^0+(?=\d{7,}$)/, '');
+const codeKey = (code: string) => withoutBarcodePadding(code.toUpperCase());
 
 const loadBatch = 500;
 const indexBatch = 100;
@@ -95,11 +94,11 @@ export async function loadShelf(db: Db) {
     /** Only a search waits for it, so browsing and checkout start sooner. */
     index: breathe().then(fillIndex),
     async readStock(ids: readonly string[]) {
-      for (const batch of batchesOf(
-        ids.flatMap((id) => products.get(id) ?? []),
-        loadBatch,
-      ))
+      const held = ids.flatMap((id) => products.get(id) ?? []);
+      for (const batch of batchesOf(held, loadBatch)) {
         await restock(batch);
+        if (held.length > loadBatch) await breathe();
+      }
     },
     onSale,
     categories: () => categories,

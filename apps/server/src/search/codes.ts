@@ -1,11 +1,9 @@
 import type { Searchable } from './product-terms';
 
 /** Scanners and spreadsheets add or drop a barcode's leading zeros. */
-const keyOf = (code: string) =>
-  code
-    .toLowerCase()
-    .replace(/[^\p{L}\d]/gu, '')
-    .replace(/^0+(?=\d{7,}$)/, '');
+export const withoutBarcodePadding = (code: string) => code.replace(/^0+(?=\d{7,}$)/, '');
+
+const keyOf = (code: string) => withoutBarcodePadding(code.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
 
 const maxPartialMatches = 200;
 

@@ -8,6 +8,7 @@ import { clausesOf } from './query';
 import { createRanking } from './ranking';
 import { createThesaurus, type Synonym } from './thesaurus';
 
+export { withoutBarcodePadding } from './codes';
 export { numberWords } from './number-words';
 export { thingAt } from './packaging';
 export { plainText, tokensOf } from './tokens';

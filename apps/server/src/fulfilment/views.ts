@@ -3,6 +3,7 @@ import type { AdminOrder, adminApi, OrderFlag, OrderRow } from '@ferreteria/cont
 import { dayMs, type OrderState, parsePhone } from '@ferreteria/domain';
 import { sql } from 'kysely';
 import { type OrderRecord, orderNumber, presentOrder, serialOfNumber, wasNotDeclined } from '../orders';
+import { readChargedBackCents } from '../payments';
 import { type Db, found, holdsWords, isoTime, type Platform, readPage, type StaffCaller } from '../platform';
 import { readSettings } from '../store';
 
@@ -113,10 +114,11 @@ export const readPicks = (db: Db, orderId: string) =>
   db.selectFrom('reservations').selectAll().where('orderId', '=', orderId).execute();
 
 export async function presentForStaff(platform: Platform, record: OrderRecord): Promise<AdminOrder> {
-  const [order, [row], picks] = await Promise.all([
+  const [order, [row], picks, chargedBackCents] = await Promise.all([
     presentOrder(platform.db, record),
     rowsOf(platform, [record]),
     readPicks(platform.db, record.id),
+    readChargedBackCents(platform.db, record.id),
   ]);
-  return { ...found(row), ...order, branchId: record.branchId, picks };
+  return { ...found(row), ...order, branchId: record.branchId, picks, chargedBackCents };
 }

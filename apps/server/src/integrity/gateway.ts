@@ -17,6 +17,9 @@ async function readPayments(db: Db) {
       'open',
       refundsIn('refunded').where('refunds.orderId', '=', eb.ref('payments.orderId')).as('refundedCents'),
       refundsIn('pending').where('refunds.orderId', '=', eb.ref('payments.orderId')).as('pendingCents'),
+      refundsIn('charged_back')
+        .where('refunds.orderId', '=', eb.ref('payments.orderId'))
+        .as('chargedBackCents'),
     ])
     .execute();
   return new Map(rows.map((row) => [row.id, row]));
@@ -25,6 +28,7 @@ async function readPayments(db: Db) {
 /**
  * The gateway's records cannot be read in the shop's snapshot. Amounts only grow, so each must lie
  * between the shop's own from before and from after the reading, counting what is still under way.
+ * A refund settled by a dispute shows at the gateway only if it was made there, outside the shop.
  */
 export async function gatewayProblems(db: Db, gateway: PaymentGateway | null): Promise<string[]> {
   const before = await readPayments(db);
@@ -56,7 +60,7 @@ export async function gatewayProblems(db: Db, gateway: PaymentGateway | null): P
     }
     if (
       refundedCents < (earlier?.refundedCents ?? 0) ||
-      refundedCents > (now.refundedCents ?? 0) + (now.pendingCents ?? 0)
+      refundedCents > (now.refundedCents ?? 0) + (now.pendingCents ?? 0) + (now.chargedBackCents ?? 0)
     ) {
       problems.push(
         `Order ${now.orderId} records ${formatPesos(now.refundedCents ?? 0)} refunded, and the gateway ${formatPesos(refundedCents)}.`,

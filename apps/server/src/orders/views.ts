@@ -18,7 +18,13 @@ export async function presentOrders(db: Db, orders: readonly OrderRecord[]): Pro
     db.selectFrom('order_lines').selectAll().where('orderId', 'in', ids).orderBy('position').execute(),
     db.selectFrom('order_events').selectAll().where('orderId', 'in', ids).orderBy('seq').execute(),
     db.selectFrom('payments').selectAll().where('orderId', 'in', ids).execute(),
-    db.selectFrom('refunds').selectAll().where('orderId', 'in', ids).execute(),
+    // What a dispute settled is not money that the store sent or owes.
+    db
+      .selectFrom('refunds')
+      .selectAll()
+      .where('orderId', 'in', ids)
+      .where('state', '!=', 'charged_back')
+      .execute(),
     db.selectFrom('invoices').selectAll().where('orderId', 'in', ids).execute(),
   ]);
   return orders.map((order) => {

@@ -5,6 +5,7 @@ export {
   changeRefund,
   forgetRefundReasons,
   type Payment,
+  readChargedBackCents,
   readPayment,
   readRefund,
   startPayment,

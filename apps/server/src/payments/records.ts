@@ -74,6 +74,16 @@ export function readRefund(db: Db, id: string) {
   return db.selectFrom('refunds').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export async function readChargedBackCents(db: Db, orderId: string) {
+  const { cents } = await db
+    .selectFrom('refunds')
+    .select((eb) => eb.fn.sum<number | null>('amountCents').as('cents'))
+    .where('orderId', '=', orderId)
+    .where('state', '=', 'charged_back')
+    .executeTakeFirstOrThrow();
+  return cents ?? 0;
+}
+
 export async function changeRefund(tx: Db, id: string, change: Partial<Tables['refunds']>) {
   await tx.updateTable('refunds').set(change).where('id', '=', id).execute();
 }

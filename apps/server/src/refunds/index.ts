@@ -1,26 +1,9 @@
-import { adminApi } from '@ferreteria/contract/admin';
 import { z } from 'zod';
-import { audit } from '../audit';
-import { addEvent, lockOrder, type OrderRecord, orderNumber } from '../orders';
-import {
-  addRefund,
-  changePayment,
-  changeRefund,
-  type PaymentGateway,
-  readPayment,
-  readRefund,
-} from '../payments';
-import {
-  type Db,
-  enqueue,
-  found,
-  type Http,
-  isoTime,
-  type Platform,
-  Refusal,
-  readPage,
-  transact,
-} from '../platform';
+import { addEvent, type OrderRecord } from '../orders';
+import { addRefund, changePayment, type PaymentGateway, readPayment, readRefund } from '../payments';
+import { type Db, enqueue, found, type Http, type Platform, transact } from '../platform';
+import { advanceRefund } from './advance';
+import { registerOwedRefunds } from './owed';
 
 type Deps = Platform & { gateway: PaymentGateway | null };
 
@@ -43,22 +26,6 @@ export async function refund(
   return added.amountCents;
 }
 
-/** Moves a refund on if it is still in state `from`, and returns it with its order if so. */
-async function advanceRefund(
-  tx: Db,
-  id: string,
-  from: 'pending' | 'owed',
-  state: 'owed' | 'refunded' | 'paid_by_hand',
-  now: number,
-) {
-  const order = await lockOrder(tx, found(await readRefund(tx, id)).orderId);
-  const { amountCents, state: current } = found(await readRefund(tx, id));
-  if (current !== from) return undefined;
-  await changeRefund(tx, id, { state, settledAt: state === 'owed' ? null : now });
-  await addEvent(tx, order, { kind: state === 'owed' ? 'refund_owed' : 'refund_paid', amountCents, now });
-  return { order, amountCents };
-}
-
 async function sendRefund({ db, clock, gateway }: Deps, refundId: string) {
   const { state, orderId, amountCents } = found(await readRefund(db, refundId));
   if (state !== 'pending') return;
@@ -69,8 +36,13 @@ async function sendRefund({ db, clock, gateway }: Deps, refundId: string) {
   const charge = outcome === 'impossible' ? await gateway.findCharge(payment) : null;
   const alreadyBack = charge && (charge.disputed || charge.refundedCents + amountCents > payment.paidCents);
   await transact(db, async (tx) => {
-    await advanceRefund(tx, refundId, 'pending', outcome === 'refunded' ? 'refunded' : 'owed', clock.now());
+    const now = clock.now();
+    const made = outcome === 'refunded';
+    const moved = await advanceRefund(tx, refundId, 'pending', made ? 'refunded' : 'owed', now);
+    // The timeline promises nothing that a manager may yet close unpaid.
     if (alreadyBack) await changePayment(tx, payment, { attention: 'disputed' });
+    else if (moved)
+      await addEvent(tx, moved.order, { kind: made ? 'refund_paid' : 'refund_owed', amountCents, now });
   });
 }
 
@@ -85,43 +57,7 @@ export async function sendRefundsOf(deps: Deps, orderId: string) {
   await Promise.all(pending.map(({ id }) => deps.waitBriefly(sendRefund(deps, id), 2000)));
 }
 
-export function registerRefunds({ route }: Http, deps: Deps) {
-  const { db, clock, jobs } = deps;
-  jobs.handle(refundJob, ({ refundId }) => sendRefund(deps, refundId));
-
-  route(adminApi.listRefundsOwed, async ({ query }) => {
-    const owed = db
-      .selectFrom('refunds')
-      .innerJoin('orders', 'orders.id', 'refunds.orderId')
-      .selectAll('refunds')
-      .select(['serial', 'contactName', 'contactPhone'])
-      .where('refunds.state', '=', 'owed')
-      .where(
-        'orderId',
-        'not in',
-        db.selectFrom('payments').select('orderId').where('attention', '=', 'disputed'),
-      )
-      .orderBy('refunds.createdAt');
-    const { rows, total } = await readPage(owed, query.page);
-    return {
-      total,
-      items: rows.map((row) => ({ ...row, number: orderNumber(row), createdAt: isoTime(row.createdAt) })),
-    };
-  });
-
-  route(adminApi.settleRefund, ({ params, staff }) =>
-    transact(db, async (tx) => {
-      const settled = await advanceRefund(tx, params.id, 'owed', 'paid_by_hand', clock.now());
-      if (!settled || (await readPayment(tx, settled.order.id)).attention === 'disputed')
-        throw new Refusal('wrong_state');
-      await audit(tx, {
-        by: staff,
-        action: 'refund.paid',
-        subject: orderNumber(settled.order),
-        before: { owedCents: settled.amountCents },
-        after: { owedCents: 0 },
-        now: clock.now(),
-      });
-    }),
-  );
+export function registerRefunds(http: Http, deps: Deps) {
+  deps.jobs.handle(refundJob, ({ refundId }) => sendRefund(deps, refundId));
+  registerOwedRefunds(http, deps);
 }

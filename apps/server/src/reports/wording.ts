@@ -27,6 +27,7 @@ const es = {
     owed: 'Por pagar',
     refunded: 'Devuelto',
     paid_by_hand: 'Pagado en tienda',
+    charged_back: 'Saldado por contracargo',
   },
 };
 
@@ -54,7 +55,13 @@ const en: typeof es = {
   refundHeadings: ['State', 'Reason'],
   methods: { card: 'Card', cash_voucher: 'Cash' },
   invoices: { none: 'Not requested', requested: 'Requested', issued: 'Issued', failed: 'Failed' },
-  refundStates: { pending: 'Under way', owed: 'Owed', refunded: 'Refunded', paid_by_hand: 'Paid by hand' },
+  refundStates: {
+    pending: 'Under way',
+    owed: 'Owed',
+    refunded: 'Refunded',
+    paid_by_hand: 'Paid by hand',
+    charged_back: 'Settled by dispute',
+  },
 };
 
 export const wording = { es, en };

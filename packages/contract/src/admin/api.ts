@@ -7,7 +7,7 @@ import { adminInvoicesApi, adminInvoicesErrors } from './invoices';
 import { jobsApi } from './jobs';
 import { counterApi, counterErrors } from './orders';
 import { outboxApi } from './outbox';
-import { refundsApi } from './refunds';
+import { refundsApi, refundsErrors } from './refunds';
 import { reportsApi } from './reports';
 import { searchApi } from './search';
 import { settingsApi, settingsErrors } from './settings';
@@ -35,6 +35,7 @@ export const adminErrorStatuses = {
   /** The form was opened before someone else's change. */ stale_edit: 409,
   ...staffErrors,
   ...counterErrors,
+  ...refundsErrors,
   ...settingsErrors,
   ...adminCatalogErrors,
   ...adminInvoicesErrors,

@@ -31,6 +31,8 @@ export const adminOrder = order.omit({ pickupCode: true, challengeUrl: true }).e
   /** Where the goods that are still set aside sit. */
   picks: z.array(z.object({ lineId: id, branchId: id, qty: z.int() })),
   paidCents: cents,
+  /** Refunds that a dispute settled, which `refundedCents` leaves out. */
+  chargedBackCents: cents,
 });
 export type AdminOrder = z.infer<typeof adminOrder>;
 

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { byId, cents, id, instant, page, pageOf } from '../fields';
+import { byId, cents, id, instant, page, pageOf, text } from '../fields';
+import { paymentMethod } from '../orders';
+
+export const refundsErrors = { not_disputed: 409 } as const;
 
 export const refundsApi = {
   listRefundsOwed: endpoint({
@@ -16,6 +19,7 @@ export const refundsApi = {
         number: z.string(),
         contactName: z.string(),
         contactPhone: z.string().nullable(),
+        payment: paymentMethod,
         amountCents: cents,
         reason: z.string().nullable(),
         createdAt: instant,
@@ -28,5 +32,14 @@ export const refundsApi = {
     summary: 'Record that a refund was paid by hand',
     access: 'orders.correct',
     params: byId,
+  }),
+  closeDisputedRefund: endpoint({
+    method: 'POST',
+    path: '/api/admin/refunds/:id/charged-back',
+    summary:
+      'Close an owed refund without paying it, if the gateway shows its charge disputed or refunded in full',
+    access: 'orders.correct',
+    params: byId,
+    body: z.object({ reason: text(300) }),
   }),
 };

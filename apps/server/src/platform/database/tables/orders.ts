@@ -102,7 +102,7 @@ export type OrdersTables = {
     id: string;
     orderId: string;
     amountCents: number;
-    state: 'pending' | 'owed' | 'refunded' | 'paid_by_hand';
+    state: 'pending' | 'owed' | 'refunded' | 'paid_by_hand' | 'charged_back';
     reason: string | null;
     createdAt: number;
     settledAt: number | null;

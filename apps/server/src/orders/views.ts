@@ -7,30 +7,44 @@ import { type OrderRecord, orderNumber } from './records';
 export const wasNotDeclined = (eb: ExpressionBuilder<Tables, 'orders'>) =>
   eb.or([eb('orders.cancelReason', 'is', null), eb('orders.cancelReason', '!=', 'declined')]);
 
-const sum = (refunds: readonly { amountCents: number }[]) =>
-  refunds.reduce((total, { amountCents }) => total + amountCents, 0);
+/** Each order's payment, with its invoice and the sums of its refunds. */
+function readMoney(db: Db, orderIds: readonly string[]) {
+  return db
+    .selectFrom('payments')
+    .leftJoin('invoices', 'invoices.orderId', 'payments.orderId')
+    .selectAll('payments')
+    .select((eb) => {
+      // What a dispute settled is not money that the store sent or owes.
+      const refunded = eb
+        .selectFrom('refunds')
+        .select((refund) => refund.fn.sum<number | null>('refunds.amountCents').as('cents'))
+        .whereRef('refunds.orderId', '=', 'payments.orderId')
+        .where('refunds.state', '!=', 'charged_back');
+      return [
+        'invoices.status as invoiceStatus',
+        'invoices.reason as invoiceReason',
+        'invoices.taxData',
+        refunded.as('refundedCents'),
+        refunded.where('refunds.settledAt', 'is', null).as('refundPendingCents'),
+      ];
+    })
+    .where('payments.orderId', 'in', orderIds)
+    .execute();
+}
 
-/** Orders as their customer sees them, in five queries however many there are. */
+/** Orders as their customer sees them, in three queries however many there are. */
 export async function presentOrders(db: Db, orders: readonly OrderRecord[]): Promise<Order[]> {
   const ids = orders.map(({ id }) => id);
   if (ids.length === 0) return [];
-  const [lines, events, payments, refunds, invoices] = await Promise.all([
+  const [lines, events, payments] = await Promise.all([
     db.selectFrom('order_lines').selectAll().where('orderId', 'in', ids).orderBy('position').execute(),
     db.selectFrom('order_events').selectAll().where('orderId', 'in', ids).orderBy('seq').execute(),
-    db.selectFrom('payments').selectAll().where('orderId', 'in', ids).execute(),
-    // What a dispute settled is not money that the store sent or owes.
-    db
-      .selectFrom('refunds')
-      .selectAll()
-      .where('orderId', 'in', ids)
-      .where('state', '!=', 'charged_back')
-      .execute(),
-    db.selectFrom('invoices').selectAll().where('orderId', 'in', ids).execute(),
+    readMoney(db, ids),
   ]);
   return orders.map((order) => {
     const own = ({ orderId }: { orderId: string }) => orderId === order.id;
     const payment = found(payments.find(own));
-    const invoice = invoices.find(own);
+    const { invoiceStatus: status, invoiceReason: reason, taxData } = payment;
     const awaitsPickup = ['paid', 'preparing', 'ready_for_pickup'].includes(order.state);
     return {
       ...order,
@@ -42,8 +56,8 @@ export async function presentOrders(db: Db, orders: readonly OrderRecord[]): Pro
       trackingUrl:
         order.trackingNumber &&
         (order.trackingUrl?.replace('{n}', encodeURIComponent(order.trackingNumber)) ?? null),
-      refundedCents: sum(refunds.filter(own)),
-      refundPendingCents: sum(refunds.filter((refund) => own(refund) && refund.settledAt === null)),
+      refundedCents: payment.refundedCents ?? 0,
+      refundPendingCents: payment.refundPendingCents ?? 0,
       payment: payment.method,
       paymentStatus: payment.status,
       declineReason: payment.declineReason,
@@ -53,7 +67,7 @@ export async function presentOrders(db: Db, orders: readonly OrderRecord[]): Pro
       voucherRef: payment.voucherRef,
       voucherExpiresAt: isoTime(payment.voucherExpiresAt),
       voucherUrl: payment.voucherUrl,
-      invoice: invoice ? { ...invoice, taxData: JSON.parse(invoice.taxData) } : null,
+      invoice: status && taxData ? { status, reason, taxData: JSON.parse(taxData) } : null,
       // An event newer than the order's row would be skipped by a client that shows the older state.
       events: events
         .filter((event) => own(event) && event.seq <= order.lastEvent)

@@ -26,6 +26,7 @@ test('a new customer finds a hammer, pays by card and watches it reach "picked u
   await phone.typeCard();
   await phone.pay.click();
   const id = await phone.orderIs('Paid');
+  await expect(page).toHaveURL(`/orders/${id}`);
 
   const counter = await office('clerk');
   const press = (name: string) => counter.getByRole('button', { name }).last().click();

@@ -1,5 +1,6 @@
 import type { Order } from '@ferreteria/contract';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { i18n } from '@/i18n';
 import { showSnackbar } from '@/ui/snackbar';
 
@@ -10,6 +11,15 @@ export const openOrder = (id: string) => router.navigate(hrefOf(id), { withAncho
 
 /** The same from Checkout, which is closed so that Back does not return to it. */
 export const openPlacedOrder = (id: string) => router.dismissTo(hrefOf(id), { withAnchor: true });
+
+/** `withAnchor` leaves its own `initial=false` among the order's parameters, and so in the address. */
+export function useCleanOrderAddress() {
+  const navigation = useNavigation<{ replaceParams(params: { id: string }): void }>();
+  const { id, initial } = useLocalSearchParams<{ id: string; initial?: string }>();
+  useEffect(() => {
+    if (initial !== undefined) navigation.replaceParams({ id });
+  }, [navigation, id, initial]);
+}
 
 /** For an order that went through while the customer was on another screen. */
 export function announcePlaced({ id, number }: Order) {

@@ -19,6 +19,7 @@ import { ConfirmDialog } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { InvoiceSection } from './invoice-section';
+import { useCleanOrderAddress } from './open-order';
 import { Destination, Purchase } from './order-sections';
 import { awaitsCash, awaitsPickup, orderHeard } from './orders';
 import { PickupCode, Voucher } from './till-cards';
@@ -28,6 +29,7 @@ import { useLiveOrder } from './use-live-order';
 export function OrderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  useCleanOrderAddress();
   return (
     <ForCustomers title={t('orders.order')} icon="receipt" why={t('orders.why')}>
       <OrderPage key={id} id={id} />

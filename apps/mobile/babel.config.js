@@ -1,5 +1,9 @@
 module.exports = (api) => {
-  api.cache(true);
-  // Paper's plugin turns its barrel import into one import per component, so the rest stay out of the bundle.
-  return { presets: ['babel-preset-expo'], env: { production: { plugins: ['react-native-paper/babel'] } } };
+  const forWeb = api.caller((caller) => caller?.platform === 'web');
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: forWeb ? ['./scripts/babel-web-exports'] : [],
+    // Paper's plugin turns its barrel import into one import per component, so the rest stay out of the bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

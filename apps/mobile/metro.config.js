@@ -7,8 +7,9 @@ config.cacheVersion = __dirname;
 
 /** Imports that libraries make and this app never reaches, as [importing file, imported name]. */
 const unreached = [
-  [/node_modules[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
-  [/material-color-utilities[\\/]index\.js$/, /^\.\/(?!hct\/|palettes\/tonal|utils\/string)/],
+  [/node_modules[\\/]zod[\\/]/, /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/],
+  [/react-native-web[\\/].*[\\/]Animated\.js$/, /\/Animated(FlatList|SectionList)$/],
+  [/material-color-utilities[\\/]index\.js$/, /^\.\/(?!hct\/|utils\/string)/],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

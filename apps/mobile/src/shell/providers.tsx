@@ -1,16 +1,13 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperTheme } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { useStoreInfoQuery } from '@/api/store-info';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useAppSelector } from '@/state/hooks';
 import type { AppStore } from '@/state/store';
-import { paperIcon } from '@/ui/icon';
 import { defaultColour, themeFor } from '@/ui/theme';
-
-const paperSettings = { icon: paperIcon };
 
 export function Providers({ store, children }: { store: AppStore; children: ReactNode }) {
   return (
@@ -47,8 +44,8 @@ function StoreLook({ children }: { children: ReactNode }) {
   }, [language, dark, info]);
 
   return (
-    <PaperProvider theme={theme} settings={paperSettings}>
+    <PaperTheme theme={theme}>
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-    </PaperProvider>
+    </PaperTheme>
   );
 }

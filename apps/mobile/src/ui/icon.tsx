@@ -14,10 +14,3 @@ export const Icon = memo(({ name, size = 24, color }: Props) => {
     </View>
   );
 });
-
-const isIconName = (name: string): name is IconName => name in icons;
-
-/** Draws the icons that Paper's own components ask for by name. */
-export function paperIcon({ name, size, color }: { name: string; size: number; color?: string }) {
-  return isIconName(name) ? <Icon name={name} size={size} color={color} /> : null;
-}

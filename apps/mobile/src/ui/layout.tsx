@@ -7,11 +7,11 @@ import { maxContentWidth, radius, space, useColors } from './theme';
 type Props = ViewProps & { gap?: keyof typeof space };
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  return <View style={[layout.row, wrap && layout.wrap, { gap: space[gap] }, style]} {...rest} />;
+  return <View style={[layout.row, wrap && layout.wrap, gaps[gap], style]} {...rest} />;
 }
 
 export function Column({ gap = 'md', style, ...rest }: Props) {
-  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+  return <View style={[gaps[gap], style]} {...rest} />;
 }
 
 /** A flat panel. `flush` is for rows, which bring their own padding. */
@@ -44,6 +44,14 @@ export function Section({
 export function Divider() {
   return <PaperDivider bold />;
 }
+
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,6 +1,6 @@
 import { formatPesos } from '@ferreteria/domain';
-import { Text as PaperText, type TextProps } from 'react-native-paper';
-import { useColors } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { fonts, useColors } from './theme';
 
 const tones = {
   plain: 'onSurface',
@@ -14,10 +14,14 @@ export type Tone = keyof typeof tones;
 
 export const useTone = (tone: Tone) => useColors()[tones[tone]];
 
-type Props = TextProps<never> & { tone?: Tone };
+// As a style sheet, each variant is one set of classes on the web and not five inline styles per element.
+const variants = StyleSheet.create(fonts);
+const styles = StyleSheet.create({ text: { textAlign: 'left', writingDirection: 'ltr' } });
+
+type Props = TextProps & { tone?: Tone; variant?: keyof typeof variants };
 
 export function Text({ tone = 'plain', variant = 'bodyMedium', style, ...rest }: Props) {
-  return <PaperText variant={variant} style={[{ color: useTone(tone) }, style]} {...rest} />;
+  return <NativeText style={[styles.text, variants[variant], { color: useTone(tone) }, style]} {...rest} />;
 }
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {

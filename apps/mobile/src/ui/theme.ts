@@ -1,4 +1,4 @@
-import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
+import { argbFromHex, Hct, hexFromArgb } from '@material/material-color-utilities';
 import { configureFonts, useTheme } from 'react-native-paper';
 
 export const defaultColour = '#C2410C';
@@ -12,7 +12,7 @@ export const maxContentWidth = 760;
 const display = (fontSize: number, lineHeight: number) =>
   ({ fontFamily: displayFont, fontWeight: 'normal', fontSize, lineHeight, letterSpacing: 0 }) as const;
 
-const fonts = configureFonts({
+export const fonts = configureFonts({
   config: {
     displaySmall: display(36, 42),
     headlineLarge: display(32, 38),
@@ -33,10 +33,8 @@ const fonts = configureFonts({
 /** Every colour is a fixed tone of some hue, so contrast holds whatever colour a store picks. */
 export function themeFor(colour: string, dark: boolean) {
   const seed = Hct.fromInt(argbFromHex(colour));
-  const palette = (hue: number, chroma: number) => {
-    const tones = TonalPalette.fromHueAndChroma(hue, chroma);
-    return (inLight: number, inDark: number) => hexFromArgb(tones.tone(dark ? inDark : inLight));
-  };
+  const palette = (hue: number, chroma: number) => (inLight: number, inDark: number) =>
+    hexFromArgb(Hct.from(hue, chroma, dark ? inDark : inLight).toInt());
   const brand = palette(seed.hue, seed.chroma);
   // Pale tones of an orange read as pink, like an error, unless the hue leans a little further from red.
   const tint = palette(seed.hue + 15, Math.min(seed.chroma, 24));
@@ -45,8 +43,11 @@ export function themeFor(colour: string, dark: boolean) {
   const surface = neutral(100, 11);
   // Importing Paper's own MD3 themes to extend them would bundle all of Paper.
   return {
+    version: 3,
+    isV3: true,
     dark,
     roundness: 2,
+    animation: { scale: 1 },
     fonts,
     colors: {
       primary: brand(43, 72),
@@ -99,7 +100,7 @@ export function themeFor(colour: string, dark: boolean) {
         level5: surface,
       },
     },
-  };
+  } as const;
 }
 
 export type Colors = ReturnType<typeof themeFor>['colors'];

@@ -98,6 +98,21 @@ export function Screen(props: Props) {
   );
 }
 
+/** A screen's ground, blank header and margins with nothing that works, for the moment before it opens. */
+export function ScreenOutline({ children }: { children: ReactNode }) {
+  const { surface, outlineVariant } = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  const ground = { backgroundColor: surface, paddingTop: top, paddingLeft: left, paddingRight: right };
+  return (
+    <View style={[layout.fill, styles.clipped, ground]}>
+      <View style={[styles.top, { borderColor: outlineVariant }]}>
+        <View style={styles.header} />
+      </View>
+      <View style={[layout.readable, styles.content]}>{children}</View>
+    </View>
+  );
+}
+
 function WhileInFront({ masthead }: { masthead?: boolean }) {
   if (!useIsFocused()) return null;
   return (
@@ -159,6 +174,7 @@ export function PinnedAction({
 }
 
 const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
   top: { borderBottomWidth: 1 },
   header: { minHeight: 56, paddingHorizontal: space.xs },
   withoutBack: { paddingLeft: space.lg },

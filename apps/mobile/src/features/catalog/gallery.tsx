@@ -8,14 +8,20 @@ import { Touchable } from '@/ui/touchable';
 
 type Props = { name: string; urls: string[]; thumbnailUrl: string };
 
+/** The width of the gallery's pages and the side of their pictures, guessed from the window until measured. */
+export function useGallerySize(measuredWidth?: number) {
+  const window = useWindowDimensions();
+  const width = measuredWidth ?? Math.min(window.width, maxContentWidth) - 2 * space.lg;
+  return { width, size: Math.min(width, window.height * 0.3, 360) };
+}
+
 export function Gallery({ name, urls, thumbnailUrl }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(window.width, maxContentWidth) - 2 * space.lg);
+  const [measuredWidth, setWidth] = useState<number>();
+  const { width, size } = useGallerySize(measuredWidth);
   const [shown, setShown] = useState(0);
   const pager = useRef<ScrollView>(null);
-  const size = Math.min(width, window.height * 0.3, 360);
   const several = urls.length > 1;
   return (
     <View

@@ -1,13 +1,14 @@
 import type { ProductItem } from '@ferreteria/contract';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
+import { openAfterGlimpse } from './product-glimpse';
 
 let lastTapped: ProductItem | undefined;
 
 export function openProduct(product: ProductItem, how: 'push' | 'replace' = 'push') {
   lastTapped = product;
   Keyboard.dismiss();
-  router[how]({ pathname: '/product/[id]', params: { id: product.id } });
+  openAfterGlimpse(product, () => router[how]({ pathname: '/product/[id]', params: { id: product.id } }));
 }
 
 /** What the list that led here knew, which the product's page shows while it asks for the rest. */

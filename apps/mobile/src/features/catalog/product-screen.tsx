@@ -11,19 +11,19 @@ import { useSaveToList } from '@/features/lists/save-to-list';
 import { problemText } from '@/i18n/wording';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { Column, layout, Row } from '@/ui/layout';
+import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Content, PinnedAction, Screen } from '@/ui/screen';
 import { showSnackbar } from '@/ui/snackbar';
 import { EmptyState, Loaded, Skeleton } from '@/ui/states';
 import { Stepper } from '@/ui/stepper';
-import { Heading, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
 import { BranchStock } from './branch-stock';
 import { useCategoriesQuery } from './categories';
 import { Gallery } from './gallery';
 import { openCategory, tappedProduct } from './navigation';
 import { InstallmentNote, ProductFacts } from './product-facts';
-import { UnitPrice } from './product-summary';
+import { ProductHeadline } from './product-headline';
 import { useProductQuery } from './products';
 import { StockBadge } from './stock-badge';
 
@@ -77,22 +77,13 @@ function ProductPage({ product, full, error, onRefresh }: Props) {
           urls={full?.imageUrls ?? [product.imageUrl]}
           thumbnailUrl={product.imageUrl}
         />
-        <Column gap="xs">
-          <Heading level={1} selectable testID="product-name">
-            {product.name}
-          </Heading>
-          <Text tone="muted" selectable>
-            {[product.brand, `SKU ${product.sku}`].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <Column gap="sm">
-          <UnitPrice large product={product} />
+        <ProductHeadline product={product}>
           <Row wrap gap="md">
             <StockBadge product={product} myBranch={myBranch} wanted={qty} />
             {inCart > 0 && <Text variant="labelMedium">{t('cart.inCart', { qty: inCart })}</Text>}
           </Row>
           <InstallmentNote product={product} qty={qty} />
-        </Column>
+        </ProductHeadline>
         {details && <BranchStock product={details} />}
         {details && <ProductFacts product={details} />}
         {!details &&

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { ProductGlimpse } from '@/features/catalog/product-glimpse';
 
 export const unstable_settings = {
   browse: { anchor: 'index' },
@@ -13,9 +14,12 @@ const oneOrder = () => 'order';
 
 export default function TabStack({ segment }: { segment: string }) {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      {segment === '(orders)' && <Stack.Screen name="orders/index" />}
-      {segment === '(orders)' && <Stack.Screen name="orders/[id]" dangerouslySingular={oneOrder} />}
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        {segment === '(orders)' && <Stack.Screen name="orders/index" />}
+        {segment === '(orders)' && <Stack.Screen name="orders/[id]" dangerouslySingular={oneOrder} />}
+      </Stack>
+      <ProductGlimpse />
+    </>
   );
 }

@@ -3,7 +3,6 @@ import { FontDisplay, useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { memo, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { z } from 'zod';
 import { keepAppForOffline } from '@/device/offline-app';
 import { CustomerEffects } from '@/features/account/customer-effects';
@@ -17,8 +16,6 @@ import { UpdateScreen } from './update-screen';
 
 keepAppForOffline();
 void SplashScreen.preventAutoHideAsync();
-// Off by default on the web, where tabs behind the current one would stay reachable by keyboard.
-enableScreens();
 // Compiling parsers needs `eval`, which the page's content policy forbids and Hermes runs slowly.
 z.config({ jitless: true });
 

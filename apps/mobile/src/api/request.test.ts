@@ -3,7 +3,8 @@ import { signIn, signOut } from '@/state/session';
 import { fakeServer, noSignal, refusal, timedOut } from '@/testing/fake-server';
 import { startStore } from '@/testing/render';
 import { aBranch, aSession } from '@/testing/samples';
-import { appVersion, request } from './request';
+import { appVersion } from './app-version';
+import { request } from './request';
 import { readTokens } from './tokens';
 
 const renewed = aSession('u1', 2);

@@ -1,12 +1,11 @@
 import { api, type Endpoint, type Input, type Output, urlOf } from '@ferreteria/contract';
 import axios from 'axios';
 import axiosRetry from 'axios-retry';
-import Constants from 'expo-constants';
+import { absoluteUrl } from './absolute-url';
+import { appVersion } from './app-version';
 import { codeOf, type Problem, problemOf } from './problem';
-import { serverAddress } from './server-address';
 import { forgetTokens, readTokens, saveTokens, type Tokens } from './tokens';
-
-export const appVersion = Constants.expoConfig?.version ?? '0.0.0';
+import { announce } from './verdicts';
 
 export const http = axios.create({
   timeout: 10_000,
@@ -21,14 +20,6 @@ axiosRetry(http, {
   retryCondition: (error) =>
     error.config?.method === 'get' && !axios.isCancel(error) && (error.response?.status ?? 500) >= 500,
 });
-
-type Verdict = 'sessionEnded' | 'appTooOld';
-let announce: (verdict: Verdict) => void = () => {};
-
-/** Hears what any call may learn that concerns the whole app. */
-export function onVerdict(listener: typeof announce) {
-  announce = listener;
-}
 
 type Values = Record<string, unknown>;
 type Parts = { params?: Values; query?: Values; headers?: Values; body?: unknown };
@@ -57,11 +48,6 @@ export async function request(target: Endpoint, parts: Parts, options: Options =
     if (codeOf(error) === 'app_too_old') announce('appTooOld');
     throw problemOf(error);
   }
-}
-
-/** A picture's or file's address, which the server gives relative to itself. */
-export function absoluteUrl(url: string): string {
-  return url.startsWith('/') ? serverAddress() + url : url;
 }
 
 async function send(target: Endpoint, parts: Parts, tokens: Tokens | null, { signal }: Options) {

@@ -1,7 +1,7 @@
 import { user } from '@ferreteria/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { appVersion } from '@/api/request';
+import { appVersion } from '@/api/app-version';
 import { cartLine } from './cart';
 import { preferences, preferencesSlice } from './preferences';
 import { reducer, type State } from './reducer';

@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { AppState as Lifecycle } from 'react-native';
 import { privateCache, publicCache } from '@/api/caches';
-import { onVerdict } from '@/api/request';
+import { onVerdict } from '@/api/verdicts';
 import { watchConnectivity } from '@/device/connectivity';
 import { restoreState, saveCaches, saveEssentials } from './persistence';
 import { reducer, type State } from './reducer';

@@ -1,5 +1,5 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { absoluteUrl } from '@/api/request';
+import { absoluteUrl } from '@/api/absolute-url';
 import { Image } from './image';
 import { radius, useColors } from './theme';
 

@@ -1,8 +1,9 @@
 import { tokenReply } from '@ferreteria/contract';
 import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
+import { absoluteUrl } from '@/api/absolute-url';
 import { problemOf } from '@/api/problem';
-import { absoluteUrl, http } from '@/api/request';
+import { http } from '@/api/request';
 import { useSchemaForm } from '@/ui/form';
 import { layout, Row } from '@/ui/layout';
 import type { CardProps } from './card-handle';

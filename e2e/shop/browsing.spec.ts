@@ -168,3 +168,49 @@ test.describe('without the kept files', () => {
     await expect(phone.part('branch-row').first()).toBeVisible();
   });
 });
+
+test('a tapped product shows before its page opens, where the page then has it', async ({ page, shop }) => {
+  const phone = phoneOf(page);
+  await shop.product({ name: 'Escoplo de un vistazo' });
+  await page.goto('/search?q=escoplo de un vistazo');
+  const glimpse = await page.evaluateHandle(() => {
+    const seen = {};
+    new MutationObserver(() => {
+      const name = document.querySelector('[data-testid=product-glimpse] [data-testid=product-name]');
+      if (!name) return;
+      const { x, y } = name.getBoundingClientRect();
+      Object.assign(seen, { text: name.textContent, path: location.pathname, x, y });
+    }).observe(document.body, { childList: true, subtree: true });
+    return seen;
+  });
+
+  await phone.part('product-row').first().getByRole('link').click();
+
+  await expect(phone.button(/^Add to cart/)).toBeVisible();
+  await expect(page.getByTestId('product-glimpse')).toHaveCount(0);
+  const { x, y } = await phone.part('product-name').boundingBox();
+  expect(await glimpse.jsonValue()).toEqual({ text: 'Escoplo de un vistazo', path: '/search', x, y });
+});
+
+test('a tab keeps its place when left, except the cart, which goes back to its lines', async ({
+  page,
+  shop,
+}) => {
+  const phone = phoneOf(page);
+  const tab = (name) => page.getByRole('tab', { name });
+  await shop.product({ name: 'Gubia entre pestañas' });
+  await page.goto('/search?q=gubia entre pestañas');
+  await phone.part('product-row').first().getByRole('link').click();
+  await phone.button(/^Add to cart/).click();
+  await tab(/^Cart/).click();
+  await expect(phone.heading('Gubia entre pestañas')).toBeHidden();
+  await phone.part('line').getByRole('link').click();
+  await expect(phone.heading('Gubia entre pestañas')).toBeVisible();
+
+  await tab('Home').click();
+  await expect(phone.heading('Gubia entre pestañas')).toBeVisible();
+  await tab(/^Cart/).click();
+
+  await expect(phone.part('line')).toBeVisible();
+  await expect(page).toHaveURL('/cart');
+});

@@ -197,19 +197,18 @@ test('a tab keeps its place when left, except the cart, which goes back to its l
   shop,
 }) => {
   const phone = phoneOf(page);
-  const tab = (name) => page.getByRole('tab', { name });
   await shop.product({ name: 'Gubia entre pestañas' });
   await page.goto('/search?q=gubia entre pestañas');
   await phone.part('product-row').first().getByRole('link').click();
   await phone.button(/^Add to cart/).click();
-  await tab(/^Cart/).click();
+  await phone.tab('Cart').click();
   await expect(phone.heading('Gubia entre pestañas')).toBeHidden();
   await phone.part('line').getByRole('link').click();
   await expect(phone.heading('Gubia entre pestañas')).toBeVisible();
 
-  await tab('Home').click();
+  await phone.tab('Home').click();
   await expect(phone.heading('Gubia entre pestañas')).toBeVisible();
-  await tab(/^Cart/).click();
+  await phone.tab('Cart').click();
 
   await expect(phone.part('line')).toBeVisible();
   await expect(page).toHaveURL('/cart');

@@ -18,7 +18,7 @@ export const useTone = (tone: Tone) => useColors()[tones[tone]];
 const variants = StyleSheet.create(fonts);
 const styles = StyleSheet.create({ text: { textAlign: 'left', writingDirection: 'ltr' } });
 
-type Props = TextProps & { tone?: Tone; variant?: keyof typeof variants };
+type Props = TextProps & { tone?: Tone; variant?: `${keyof typeof variants}` };
 
 export function Text({ tone = 'plain', variant = 'bodyMedium', style, ...rest }: Props) {
   return <NativeText style={[styles.text, variants[variant], { color: useTone(tone) }, style]} {...rest} />;

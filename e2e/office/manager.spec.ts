@@ -56,6 +56,32 @@ test('a manager cancels a cash order and pays the refund that is owed', async ({
   expect(await shop.check()).toBe(0);
 });
 
+test('a manager closes, unpaid, the refund of a charge that was already returned', async ({
+  shop,
+  office,
+}) => {
+  const customer = await shop.customer();
+  const order = await customer.buy([await shop.product()]);
+  shop.refundAtGateway(order);
+  await customer.call(api.cancelOrder, { params: order });
+  const page = await office('manager');
+  await page.goto(`/admin/orders/${order.id}`);
+  const dialog = page.getByRole('dialog');
+
+  await page.getByRole('button', { name: 'Mark as reviewed' }).click();
+  await expect(page.getByRole('button', { name: 'Mark as reviewed' })).toBeHidden();
+  await page.getByRole('link', { name: 'Needs a look' }).click();
+  const owed = page.getByRole('row', { name: order.number });
+  await owed.getByRole('button', { name: 'Close unpaid' }).click();
+  await dialog.getByLabel('Reason').fill('Ya se devolvió a la tarjeta');
+  await dialog.getByRole('button', { name: 'Close unpaid' }).click();
+
+  await expect(owed).toHaveCount(0);
+  await page.goto(`/admin/orders/${order.id}`);
+  await expect(page.getByText('Settled by a dispute')).toBeVisible();
+  expect(await shop.check()).toBe(0);
+});
+
 test('a manager adds a product with pictures by SKU, and a stale form overwrites nothing', async ({
   shop,
   office,

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api } from '@ferreteria/contract';
 import { adminApi } from '@ferreteria/contract/admin';
+import Database from 'better-sqlite3';
 import { createClient } from '../../apps/server/src/testing/client';
 import { freePort } from '../../scripts/mysql-server';
 
@@ -121,6 +122,15 @@ export async function startShop({ demo = true, env: given = {} } = {}) {
     return { ...signedIn, email, password, buy };
   }
 
+  /** Refunds an order behind the shop's back, as a gateway's own dashboard can. */
+  function refundAtGateway({ id }: { id: string }) {
+    const db = new Database(join(DATA_DIR, 'demo.sqlite'));
+    db.prepare(
+      'insert into gateway_refunds (id, chargeId, amountCents) select orderId, reference, paidCents from payments where orderId = ?',
+    ).run(id);
+    db.close();
+  }
+
   return {
     url,
     guest,
@@ -128,6 +138,7 @@ export async function startShop({ demo = true, env: given = {} } = {}) {
     staff,
     product,
     customer,
+    refundAtGateway,
     output: () => output,
     /** The exit code of `ferreteria check`. */
     check: async () => (await once(ferreteria('check'), 'exit'))[0],

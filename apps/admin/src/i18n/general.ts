@@ -67,6 +67,10 @@ export const useProblemWords = defineWords({
     'The link was used or has expired. Restart the server for a new one.',
   ],
   wrong_state: ['El pedido ya cambió de estado.', 'The order has already moved on.'],
+  not_disputed: [
+    'La pasarela no registra contracargo ni reembolso total: aún se le debe al cliente.',
+    'The gateway shows no dispute and no full refund: the customer is still owed.',
+  ],
   not_gathered: [
     'Falta recibir la mercancía de otras sucursales.',
     'Goods from other branches have yet to be gathered.',

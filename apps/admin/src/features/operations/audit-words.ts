@@ -25,6 +25,7 @@ export const useActionWords = defineWords({
   'product.create': ['Agregó el producto', 'Added the product'],
   'product.update': ['Cambió el producto', 'Changed the product'],
   'product.pictures': ['Cambió las fotos', 'Changed the pictures'],
+  'refund.charged_back': ['Cerró sin pagar el reembolso', 'Closed the refund unpaid'],
   'refund.paid': ['Pagó el reembolso', 'Paid the refund'],
   'settings.update': ['Cambió los ajustes', 'Changed the settings'],
   'staff.create': ['Dio de alta a', 'Added'],

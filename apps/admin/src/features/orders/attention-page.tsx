@@ -1,15 +1,14 @@
 import { adminApi } from '@ferreteria/contract/admin';
 import { formatPesos, formatPhone } from '@ferreteria/domain';
-import { call } from '../../api/client';
 import { useApi } from '../../api/hooks';
 import { useTimes } from '../../api/store';
 import { useGeneralWords } from '../../i18n/general';
-import { ConfirmButton } from '../../ui/confirm';
 import { useFilters } from '../../ui/filters';
 import { Page, Panel } from '../../ui/page';
 import { ListTable, RowLink } from '../../ui/table';
 import { useMay } from '../session/me';
 import { OrdersTable } from './orders-table';
+import { OwedActions } from './owed-actions';
 import { useWords } from './words';
 
 export default function AttentionPage() {
@@ -42,18 +41,7 @@ export default function AttentionPage() {
             ],
             [general('reason'), (refund) => refund.reason],
             [general('total'), (refund) => formatPesos(refund.amountCents), 'right'],
-            [
-              general('actions'),
-              ({ id, amountCents }) =>
-                maySettle && (
-                  <ConfirmButton
-                    label={t('markPaid')}
-                    question={t('markPaidAsk', { amount: formatPesos(amountCents) })}
-                    act={() => call(adminApi.settleRefund, { params: { id } })}
-                  />
-                ),
-              'right',
-            ],
+            [general('actions'), (refund) => maySettle && <OwedActions refund={refund} />, 'right'],
           ]}
         />
       </Panel>

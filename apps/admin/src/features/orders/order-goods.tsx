@@ -65,6 +65,9 @@ export function OrderGoods({ order }: { order: AdminOrder }) {
         <b>{formatPesos(order.totalCents)}</b>
       </Fact>
       {order.refundedCents > 0 && <Fact label={t('refunded')}>{formatPesos(-order.refundedCents)}</Fact>}
+      {order.chargedBackCents > 0 && (
+        <Fact label={t('chargedBack')}>{formatPesos(-order.chargedBackCents)}</Fact>
+      )}
       {order.refundPendingCents > 0 && (
         <Fact label={t('refundPending')}>{formatPesos(order.refundPendingCents)}</Fact>
       )}

@@ -55,6 +55,7 @@ export const useWords = defineWords({
   subtotal: ['Subtotal', 'Subtotal'],
   shipping: ['Envío', 'Shipping'],
   refunded: ['Reembolsado', 'Refunded'],
+  chargedBack: ['Saldado por contracargo', 'Settled by a dispute'],
   refundPending: ['Reembolso por pagar', 'Refund still to pay'],
   received: ['Recibido', 'Received'],
   payment: ['Pago', 'Payment'],
@@ -105,6 +106,11 @@ export const useWords = defineWords({
   noneOwed: ['No se debe ningún reembolso.', 'No refund is owed.'],
   markPaid: ['Marcar pagado', 'Mark paid'],
   markPaidAsk: ['¿Ya se le pagaron {amount} al cliente?', 'Has the customer been paid {amount}?'],
+  closeUnpaid: ['Cerrar sin pagar', 'Close unpaid'],
+  closeUnpaidAsk: [
+    'Solo si el cliente ya recuperó {amount} por un contracargo o por un reembolso hecho en la pasarela. No se puede deshacer.',
+    'Only if the customer already got {amount} back by a dispute or by a refund made at the gateway. This cannot be undone.',
+  ],
   payments: ['Pagos por revisar', 'Payments that need a look'],
   noPayments: ['Ningún pago necesita revisión.', 'No payment needs a look.'],
 });

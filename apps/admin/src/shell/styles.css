@@ -8,6 +8,7 @@
 :root[data-mantine-color-scheme="dark"]:not(#never) {
   --mantine-color-dimmed: #b8b2ac;
   --mantine-color-error: #ffb4ab;
+  --mantine-color-placeholder: #a39d97;
   --page: var(--mantine-color-dark-8);
 }
 

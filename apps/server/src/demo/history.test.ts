@@ -21,6 +21,8 @@ test('the invented orders cover every state, give each branch work and add up', 
 
   const orders = await store.db.selectFrom('orders').selectAll().execute();
   expect(new Set(orders.map(({ state }) => state))).toEqual(new Set(orderStates));
+  const paid = await store.db.selectFrom('payments').select('method').where('paidCents', '>', 0).execute();
+  expect(new Set(paid.map(({ method }) => method))).toEqual(new Set(['card', 'cash_voucher']));
   expect(orders.every(({ updatedAt }) => updatedAt <= store.clock.now())).toBe(true);
   const queue = await (await store.staff('manager')).call(adminApi.listAdminOrders, {
     query: { view: 'queue' },

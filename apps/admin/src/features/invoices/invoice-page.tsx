@@ -106,7 +106,9 @@ function Sheet({ sheet }: Props) {
         <Fact label={t('postalCode')}>{taxData.postalCode}</Fact>
         <Fact label={t('regime')}>{named(taxRegimes, taxData.taxRegime)}</Fact>
         <Fact label={t('use')}>{named(cfdiUses, taxData.cfdiUse)}</Fact>
-        <Fact label={t('paymentForm')}>{sheet.paymentForm}</Fact>
+        <Fact label={t('paymentForm')}>
+          {sheet.paymentForm} {t.maybe(`form${sheet.paymentForm}`)}
+        </Fact>
         <Fact label={t('paymentMethod')}>PUE</Fact>
         {sheet.uuid && <Fact label={t('uuid')}>{sheet.uuid}</Fact>}
       </Panel>

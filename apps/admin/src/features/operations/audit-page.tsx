@@ -30,6 +30,7 @@ export default function AuditPage() {
       </Group>
       <ListTable
         query={useApi(adminApi.listAudit, { query: { q: filters.get('q'), page: filters.page() } })}
+        empty={filters.get('q') ? undefined : t('noChanges')}
         keyOf={(entry) => entry.id}
         columns={[
           [general('date'), (entry) => times.moment(entry.at)],

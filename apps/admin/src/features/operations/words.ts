@@ -11,6 +11,7 @@ export const useWords = defineWords({
     'Fallaron tres veces o más. Se siguen reintentando solas.',
     'These have failed three times or more. They go on being retried.',
   ],
+  noChanges: ['Aquí queda cada cambio que hace el personal.', 'Every change that staff make is kept here.'],
   noJobs: ['Ninguna tarea está atorada.', 'No job is stuck.'],
   job: ['Tarea', 'Job'],
   tries: ['Intentos', 'Tries'],

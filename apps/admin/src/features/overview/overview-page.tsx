@@ -108,6 +108,7 @@ function Figures({ figures }: { figures: Output<typeof adminApi.getOverview> }) 
         <Panel title={t('low')}>
           <RowsTable
             rows={figures.lowStock}
+            empty={t('noneLow')}
             keyOf={(row) => row.productId}
             columns={[
               [general('product'), productLink],

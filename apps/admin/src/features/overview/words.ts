@@ -1,6 +1,10 @@
 import { defineWords } from '../../i18n/words';
 
 export const useWords = defineWords({
+  noneLow: [
+    'Lo más vendido alcanza para otro periodo igual.',
+    'The best sellers will last another such period.',
+  ],
   overview: ['Resumen', 'Overview'],
   period: ['Periodo', 'Period'],
   days: ['Últimos {days} días', 'Last {days} days'],

@@ -18,9 +18,14 @@ const useWords = defineWords({
     'Si lo vendes con otro nombre, enséñale la palabra al buscador.',
     'If you sell it under another name, teach the search that word.',
   ],
+  noneMissed: ['Todas las búsquedas han encontrado algo.', 'Every search has found something.'],
   times: ['Veces', 'Times'],
   teach: ['Enseñar palabra', 'Teach a word'],
   taught: ['Palabras enseñadas', 'Taught words'],
+  noneTaught: [
+    'El buscador ya conoce las palabras comunes del oficio. Aquí aparecen las que le enseñes.',
+    'The search already knows the usual trade words. Those that you teach it show here.',
+  ],
   phrase: ['El cliente escribe', 'The customer types'],
   means: ['En el catálogo dice', 'The catalog says'],
   meansHint: ['Separa varias opciones con comas.', 'Separate several with commas.'],
@@ -58,6 +63,7 @@ export default function SearchPage() {
         <ListTable
           query={useApi(adminApi.listMissedSearches, { query: { page: filters.page('missed') } })}
           pageName="missed"
+          empty={t('noneMissed')}
           keyOf={(miss) => miss.phrase}
           columns={[
             [t('phrase'), (miss) => miss.phrase],
@@ -71,6 +77,7 @@ export default function SearchPage() {
         <ListTable
           query={useApi(adminApi.listSynonyms, { query: { page: filters.page('taught') } })}
           pageName="taught"
+          empty={t('noneTaught')}
           keyOf={(word) => word.id}
           columns={[
             [t('phrase'), (word) => word.phrase],

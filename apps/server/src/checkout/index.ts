@@ -72,16 +72,19 @@ export async function checkOut(deps: CheckoutDeps, customerId: string, key: stri
   let record = await findOrderByKey(db, customerId, key);
   let payment: Payment | undefined;
   if (!record) {
-    const paidWith = await paymentSource(deps, customerId, body);
-    payment = await transact(db, (tx) => placeOrder(deps, tx, { customerId, key, hash, body, ...paidWith }));
+    try {
+      const paidWith = await paymentSource(deps, customerId, body);
+      payment = await transact(db, (tx) =>
+        placeOrder(deps, tx, { customerId, key, hash, body, ...paidWith }),
+      );
+    } catch (error) {
+      // A request with the same key may have overtaken this one, and taken the key or the last units.
+      record = await findOrderByKey(db, customerId, key);
+      if (!record) throw error;
+    }
   }
-  const placed = payment !== undefined;
-  if (!payment) {
-    // No record yet means that a request with the same key overtook this one.
-    record ??= found(await findOrderByKey(db, customerId, key));
-    if (record.requestHash !== hash) throw new Refusal('key_reused');
-    payment = await readPayment(db, record.id);
-  }
+  if (record && record.requestHash !== hash) throw new Refusal('key_reused');
+  payment ??= await readPayment(db, found(record).id);
 
   // Near the deadline the job may be giving the attempt up, so no charge is started then.
   const unanswered =
@@ -92,7 +95,7 @@ export async function checkOut(deps: CheckoutDeps, customerId: string, key: stri
     ? await deps.waitBriefly(charge(deps, customerId, payment), Math.max(answerBy - performance.now(), 500))
     : undefined;
   return {
-    placed,
+    placed: !record,
     order: await presentOrder(db, charged ?? (await readOwnOrder(db, customerId, payment.orderId))),
   };
 }

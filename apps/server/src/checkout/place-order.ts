@@ -12,7 +12,7 @@ import {
 import { addresses, type Customer, lockCustomer, taxProfiles } from '../accounts';
 import { type CartLine, readCart } from '../catalog';
 import { requestInvoice } from '../invoices';
-import { findOrderByKey, insertOrder } from '../orders';
+import { insertOrder } from '../orders';
 import { type PaymentSource, startPayment } from '../payments';
 import { type Db, newId, Refusal, type Tx } from '../platform';
 import { type CarrierQuotes, localDelivery, parcelQuotes } from '../shipping';
@@ -100,17 +100,16 @@ async function requireVoucherAllowed(
 
 /**
  * Rechecks everything that the customer saw, reserves the goods and writes the order with its payment
- * attempt. Returns that payment, or nothing when a request with the same key got there first.
+ * attempt, which it returns. The table's unique key makes it fail if the customer has used the key.
  */
 export async function placeOrder(
   deps: CheckoutDeps,
   tx: Tx,
   { customerId, key, hash, body, source, card }: Request,
 ) {
-  // One order at a time per customer: this makes the key and the voucher limit safe.
+  // One order at a time per customer: this makes the voucher limit safe.
   const customer = await lockCustomer(tx, customerId);
   if (!customer) throw new Refusal('unauthorized');
-  if (await findOrderByKey(tx, customerId, key)) return undefined;
 
   const settings = await readSettings(tx);
   const address =

@@ -19,9 +19,8 @@ const receiptsAfterMs = 15 * minuteMs;
 
 /** A push for every state; an e-mail once there is a voucher to pay, and once the order is paid. */
 export async function notifyState(tx: Db, orderId: string, state: OrderState, now: number) {
-  if (state !== 'awaiting_payment') await enqueue(tx, pushJob, { orderId, state }, { now });
-  if (state === 'awaiting_payment' || state === 'paid')
-    await enqueue(tx, mailJob, { orderId, state }, { now });
+  const kinds = state === 'awaiting_payment' ? [mailJob] : state === 'paid' ? [pushJob, mailJob] : [pushJob];
+  await enqueue(tx, kinds, { orderId, state }, { now });
 }
 
 export function registerNotifications(_http: Http, platform: Platform & Senders) {

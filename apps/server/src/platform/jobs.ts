@@ -18,25 +18,27 @@ const batchSize = 25;
 const leaseMs = 2 * minuteMs;
 const backOffMs = (attempts: number) => Math.min(1000 * 4 ** (attempts - 1), hourMs);
 
-/** With a `key`, a job of that kind and key that is already waiting stands, and no other is added. */
+/** Adds a job of each kind. With a `key`, a job of that kind and key that is already waiting stands, and no other is added. */
 export async function enqueue<Payload>(
   db: Db,
-  { kind }: JobKind<Payload>,
+  kinds: JobKind<Payload> | JobKind<Payload>[],
   payload: Payload,
   { now, runAt = now, key = newId() }: { now: number; runAt?: number; key?: string },
 ) {
   await db
     .insertInto('jobs')
-    .values({
-      id: `${kind}:${key}`,
-      kind,
-      payload: JSON.stringify(payload),
-      runAt,
-      attempts: 0,
-      claim: null,
-      lastError: null,
-      createdAt: now,
-    })
+    .values(
+      [kinds].flat().map(({ kind }) => ({
+        id: `${kind}:${key}`,
+        kind,
+        payload: JSON.stringify(payload),
+        runAt,
+        attempts: 0,
+        claim: null,
+        lastError: null,
+        createdAt: now,
+      })),
+    )
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
 }

@@ -41,7 +41,9 @@ function filterOf(
   return tests.length > 0 ? (product: Listed) => tests.every((test) => test(product)) : undefined;
 }
 
-export function registerBrowsing({ route }: Http, catalog: Catalog) {
+export function registerBrowsing({ app, route }: Http, catalog: Catalog) {
+  app.addHook('onListen', () => catalog.shelf().index());
+
   /** The first `limit` matches at least, in order; `withRest`, all the others after them. */
   async function find(query: Partial<Query>, limit: number, withRest = false) {
     const shelf = catalog.shelf();

@@ -21,7 +21,7 @@ export async function followShelf({ db, changes, log }: Pick<Platform, 'db' | 'c
     stale.clear();
     await kept?.readStock([...kept.products.keys()]);
     const fresh = kept ?? (await loadShelf(db));
-    if (shelf) await fresh.index;
+    if (shelf) await fresh.index();
     return fresh;
   }
 

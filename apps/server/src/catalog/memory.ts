@@ -42,7 +42,7 @@ export async function openCatalog(platform: Platform) {
       return product?.active ? stocked(product) : undefined;
     },
     async searcher() {
-      const index = await shelf().index;
+      const index = await shelf().index();
       return (query: string, options: Omit<SearchOptions<Listed>, 'inStock'>) =>
         index.search(query, { inStock, ...options });
     },

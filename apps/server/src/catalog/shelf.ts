@@ -49,8 +49,10 @@ export async function loadShelf(db: Db) {
   for (let rows = await batchAfter(''); rows.length > 0; await breathe())
     [, rows] = await Promise.all([put(rows), batchAfter(rows.at(-1)?.id ?? '')]);
 
-  const index = createSearchIndex<Listed>(synonyms);
+  let index: ReturnType<typeof createSearchIndex<Listed>> | undefined;
+  let filled: ReturnType<typeof fillIndex> | undefined;
   async function fillIndex() {
+    index = createSearchIndex<Listed>(synonyms);
     let count = 0;
     for (const product of products.values()) {
       if (product.active) index.put(product);
@@ -91,8 +93,11 @@ export async function loadShelf(db: Db) {
   return {
     branchIds,
     products,
-    /** Only a search waits for it, so browsing and checkout start sooner. */
-    index: breathe().then(fillIndex),
+    /** Fills when first asked for. Only a search waits for it, so browsing and checkout start sooner. */
+    index() {
+      filled ??= fillIndex();
+      return filled;
+    },
     async readStock(ids: readonly string[]) {
       const held = ids.flatMap((id) => products.get(id) ?? []);
       for (const batch of batchesOf(held, loadBatch)) {
@@ -118,8 +123,8 @@ export async function loadShelf(db: Db) {
     async readProducts(ids: readonly string[]) {
       for (const batch of batchesOf(ids, loadBatch)) {
         for (const product of await put(await selectProducts().where('id', 'in', batch).execute())) {
-          if (product.active) index.put(product);
-          else index.remove(product.id);
+          if (product.active) index?.put(product);
+          else index?.remove(product.id);
         }
         arranged = undefined;
         codes = undefined;

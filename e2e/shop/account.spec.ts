@@ -87,6 +87,20 @@ test('the language and notifications are switched, and the server is told', asyn
   await expectAccessible(page);
 });
 
+test("a guest's language is still there, on Home and in the tabs, after a restart", async ({ page }) => {
+  const phone = phoneOf(page);
+  await page.goto('/account');
+  await phone.button(/^Language/).click();
+  await phone.radio('Español').click();
+  await expect(phone.tab('Inicio')).toBeVisible();
+
+  await page.goto('/');
+
+  await expect(phone.part('category-tile').first()).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveText(['Inicio', 'Sucursales', 'Carrito', 'Pedidos', 'Cuenta']);
+  await expect(page.locator('body')).not.toContainText(/\b(home|lists|catalog)\.\w/);
+});
+
 test('the next person to sign in sees nothing of the last one', async ({ page, shop }) => {
   const phone = phoneOf(page);
   const first = await shop.customer();

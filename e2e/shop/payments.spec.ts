@@ -100,6 +100,42 @@ test('an order that never arrived is sent again only by a tap', async ({ page, s
   await phone.orderIs('Paid');
 });
 
+test('an order that arrives late, after the customer went back and paid again, is charged once', async ({
+  page,
+  shop,
+}) => {
+  const { phone, customer } = await atCheckout(page, shop);
+  await page.route('**/api/orders', (route) => route.abort(), { times: 1 });
+  const sending = page.waitForRequest('**/api/orders');
+  await phone.typeCard();
+  await phone.pay.click();
+  const late = await sending;
+  await phone.button('Review my order').click();
+  await phone.typeCard();
+  const headers = { 'idempotency-key': late.headers()['idempotency-key'] };
+  await customer.call(api.placeOrder, { headers, body: late.postDataJSON() });
+
+  await phone.pay.click();
+
+  await phone.orderIs('Paid');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('signing out with a payment in progress asks first', async ({ page, shop }) => {
+  const { phone } = await atCheckout(page, shop);
+  await page.route('**/api/orders', (route) => route.abort());
+  await phone.typeCard();
+  await phone.pay.click();
+  await expect(phone.heading('Your order did not reach us')).toBeVisible();
+  await page.goto('/account');
+
+  await phone.button('Sign out').click();
+
+  await expect(page.getByRole('dialog')).toContainText('It may still be charged');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.button('Sign out')).toHaveCount(0);
+});
+
 test('an unpaid voucher opens at the till with no signal, after a restart', async ({ page, shop }) => {
   const { phone } = await atCheckout(page, shop);
   await phone.radio(/^Cash voucher/).click();

@@ -1,5 +1,6 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperTheme } from 'react-native-paper';
 import { Provider } from 'react-redux';
@@ -12,7 +13,9 @@ import { defaultColour, themeFor } from '@/ui/theme';
 export function Providers({ store, children }: { store: AppStore; children: ReactNode }) {
   return (
     <Provider store={store}>
-      <StoreLook>{children}</StoreLook>
+      <I18nextProvider i18n={i18n}>
+        <StoreLook>{children}</StoreLook>
+      </I18nextProvider>
     </Provider>
   );
 }

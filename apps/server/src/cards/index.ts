@@ -1,13 +1,30 @@
+import { hash } from 'node:crypto';
 import { api } from '@ferreteria/contract';
+import { minuteMs } from '@ferreteria/domain';
 import { z } from 'zod';
 import { lockCustomer } from '../accounts';
 import type { PaymentGateway } from '../payments';
-import { type Db, enqueue, found, type Http, newId, type Platform, Refusal, transact } from '../platform';
+import {
+  type Db,
+  dequeue,
+  enqueue,
+  found,
+  type Http,
+  newId,
+  type Platform,
+  Refusal,
+  transact,
+} from '../platform';
 
 type Deps = Platform & { gateway: PaymentGateway | null };
 
 const maxCards = 20;
 const removalJob = { kind: 'remove-card', payload: z.object({ token: z.string() }) };
+
+const keepingJob = { kind: 'keep-card', payload: z.object({ customerId: z.string(), token: z.string() }) };
+
+/** A job's key shows in logs, where a token must not. */
+const keyOf = (token: string) => hash('sha256', token);
 
 const ownCards = (db: Db, customerId: string) =>
   db.selectFrom('cards').selectAll().where('customerId', '=', customerId);
@@ -27,6 +44,11 @@ export async function forgetCards(tx: Db, customerId: string, now: number) {
   await removeCards(tx, await ownCards(tx, customerId).execute(), now);
 }
 
+/** A gateway may hold a card from the moment it is charged, so keeping it must not depend on one request. */
+export function promiseToKeepCard(tx: Db, customerId: string, token: string, now: number) {
+  return enqueue(tx, keepingJob, { customerId, token }, { now, runAt: now + minuteMs, key: keyOf(token) });
+}
+
 /** Keeps a card once however often it is saved; past the limit, the oldest gives way. */
 export async function keepCard({ db, clock, gateway }: Deps, customerId: string, cardToken: string) {
   const saved = await gateway?.saveCard(cardToken, customerId);
@@ -34,6 +56,7 @@ export async function keepCard({ db, clock, gateway }: Deps, customerId: string,
   return transact(db, async (tx) => {
     const now = clock.now();
     const owner = await lockCustomer(tx, customerId);
+    await dequeue(tx, keepingJob, keyOf(cardToken));
     const cards = await ownCards(tx, customerId).orderBy('createdAt', 'desc').execute();
     const same = cards.find(({ fingerprint }) => fingerprint === saved.fingerprint);
     if (same || !owner) {
@@ -75,5 +98,8 @@ export function registerCards({ route }: Http, deps: Deps) {
       removeCards(tx, [await readSavedCard(tx, customer.id, params.id)], clock.now()),
     ),
   );
+  jobs.handle(keepingJob, async ({ customerId, token }) => {
+    await keepCard(deps, customerId, token);
+  });
   jobs.handle(removalJob, async ({ token }) => gateway?.removeCard(token));
 }

@@ -31,6 +31,29 @@ test.each([
   expect(Object.fromEntries(items.map((row) => [row.branchId, row.onHand]))).toMatchObject(left);
 });
 
+test.each([
+  { counted: 5, left: 4 },
+  { counted: 3, left: 2 },
+  { counted: 2, left: 2 },
+])(
+  'of 3 units reserved and $counted counted, refunding one as missing leaves $left',
+  async ({ counted, left }) => {
+    const store = await openStore();
+    const [product, manager] = [await store.stock({ qty: 3 }), await store.staff('manager')];
+    const order = await (await store.shopper()).buy({ ...product, qty: 3 });
+    await store.count(product, 'Centro', counted);
+
+    const { flags } = await manager.call(adminApi.refundLine, {
+      params: order,
+      body: { lineId: order.lines[0].id, qty: 1, refundedQty: 0, reason: 'Falta', missing: true },
+    });
+
+    const { items } = await manager.call(adminApi.getProductStock, { params: product });
+    expect(items.find(({ branchId }) => branchId === 'centro')).toMatchObject({ onHand: left, reserved: 2 });
+    expect(flags).toEqual([]);
+  },
+);
+
 test('a late count loses what was handed over since, even from a shelf that was recorded as empty', async () => {
   const store = await openStore();
   const [product, manager] = [await store.stock({ qty: 3 }), await store.staff('manager')];

@@ -36,6 +36,9 @@ export type Charge = {
   | { status: 'void' }
 );
 
+/** A charge to read again, and the refund of it that the news concerns, if one does. */
+export type Notice = { attemptId: string; reference: string; refundId?: string };
+
 type Attempt = { id: string; reference: string | null; createdAt: number };
 
 /** A method that throws has an unknown outcome, and is safe to call again. */
@@ -57,17 +60,14 @@ export type PaymentGateway = {
   findCharge(attempt: Attempt): Promise<Charge | null>;
   /** Stops the attempt if it still can be, and returns how it stands. */
   cancelCharge(attempt: Attempt): Promise<Charge | null>;
-  /** Idempotent by `refundId`. `impossible` leaves the refund to staff. */
+  /** Idempotent by `refundId`. `impossible`, which a refund that was made can turn into, leaves it to staff. */
   refund(request: {
     refundId: string;
     reference: string;
     amountCents: number;
   }): Promise<'refunded' | 'impossible'>;
   /** The attempt that a signed notice is about, if any. Throws a `Refusal` for a bad signature. */
-  readNotice(
-    body: Buffer,
-    headers: IncomingHttpHeaders,
-  ): Promise<{ attemptId: string; reference: string } | null>;
+  readNotice(body: Buffer, headers: IncomingHttpHeaders): Promise<Notice | null>;
   /** The gateway's own records, for `ferreteria check`. */
   allCharges(): AsyncIterable<Charge>;
 };

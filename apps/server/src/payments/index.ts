@@ -1,4 +1,4 @@
-export type { Charge, ChargeRequest, PaymentGateway, PaymentSource } from './gateway';
+export type { Charge, ChargeRequest, Notice, PaymentGateway, PaymentSource } from './gateway';
 export {
   addRefund,
   changePayment,

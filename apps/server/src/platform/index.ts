@@ -24,7 +24,7 @@ export { createServer } from './http/server';
 export { serveSites } from './http/sites';
 export { newId } from './ids';
 export { version } from './installation';
-export { enqueue } from './jobs';
+export { dequeue, enqueue } from './jobs';
 export { createLog, type Log } from './log';
 export { appliedMigrations, migrate, migrations } from './migrations';
 export { openExistingPlatform, openPlatform, type Platform } from './open';

@@ -43,6 +43,11 @@ export async function enqueue<Payload>(
     .execute();
 }
 
+/** Removes the job with that key, whose work has been done some other way. */
+export async function dequeue<Payload>(db: Db, { kind }: JobKind<Payload>, key: string) {
+  await db.deleteFrom('jobs').where('id', '=', `${kind}:${key}`).execute();
+}
+
 export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs({ db, clock, log }: { db: Db; clock: Clock; log: Log }) {

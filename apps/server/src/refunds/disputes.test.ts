@@ -54,6 +54,18 @@ test.each([
   },
 );
 
+test('after a partial refund at the gateway, the card gets the rest and no more', async () => {
+  const { store, customer, manager, order } = await cancelledAfter((store) => refundAtGateway(store, 5000));
+  const { items } = await manager.call(adminApi.listRefundsOwed);
+  expect(items).toMatchObject([{ amountCents: 5000 }]);
+
+  await manager.call(adminApi.closeDisputedRefund, { params: items[0], body });
+
+  expect((await store.gatewayTotals()).refundedCents).toBe(18_900);
+  expect(await customer.order(order)).toMatchObject({ refundedCents: 13_900, refundPendingCents: 0 });
+  expect(await store.check()).toEqual([]);
+});
+
 test('a refund made before the dispute still shows', async () => {
   const { store, hammer, customer, manager } = await openTrade();
   const order = await customer.buy([hammer, await store.stock({ priceCents: 3333 })]);

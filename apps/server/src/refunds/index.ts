@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { addEvent, type OrderRecord } from '../orders';
-import { addRefund, changePayment, type PaymentGateway, readPayment, readRefund } from '../payments';
+import {
+  addRefund,
+  changePayment,
+  changeRefund,
+  type PaymentGateway,
+  readPayment,
+  readRefund,
+} from '../payments';
 import { type Db, enqueue, found, type Http, type Platform, transact } from '../platform';
-import { advanceRefund } from './advance';
+import { advanceRefund, type RefundState } from './advance';
 import { registerOwedRefunds } from './owed';
 
 type Deps = Platform & { gateway: PaymentGateway | null };
@@ -26,25 +33,46 @@ export async function refund(
   return added.amountCents;
 }
 
-async function sendRefund({ db, clock, gateway }: Deps, refundId: string) {
-  const { state, orderId, amountCents } = found(await readRefund(db, refundId));
-  if (state !== 'pending') return;
+/** Asks the gateway for a refund that is in one of the states `from`, and records the answer. */
+async function sendRefund(
+  { db, clock, gateway }: Deps,
+  refundId: string,
+  from: readonly RefundState[] = ['pending'],
+) {
+  const asked = await readRefund(db, refundId);
+  if (!asked || !from.includes(asked.state)) return;
   if (!gateway) throw new Error('No gateway is configured');
+  const { orderId, amountCents, reason } = asked;
   const payment = await readPayment(db, orderId);
   const outcome = await gateway.refund({ refundId, amountCents, reference: found(payment.reference) });
-  // A gateway also refuses when the money has gone back some other way, and then staff must not pay it again.
-  const charge = outcome === 'impossible' ? await gateway.findCharge(payment) : null;
-  const alreadyBack = charge && (charge.disputed || charge.refundedCents + amountCents > payment.paidCents);
+  const made = outcome === 'refunded';
+  // A gateway also refuses when money has gone back some other way, and then staff must not pay it again.
+  const charge = made ? null : await gateway.findCharge(payment);
+  const leftCents = charge?.disputed ? 0 : payment.paidCents - (charge?.refundedCents ?? 0);
   await transact(db, async (tx) => {
     const now = clock.now();
-    const made = outcome === 'refunded';
-    const moved = await advanceRefund(tx, refundId, 'pending', made ? 'refunded' : 'owed', now);
+    const moved = await advanceRefund(
+      tx,
+      refundId,
+      made ? ['pending'] : from,
+      made ? 'refunded' : 'owed',
+      now,
+    );
+    if (!moved) return;
+    if (leftCents >= amountCents)
+      return addEvent(tx, moved.order, { kind: made ? 'refund_paid' : 'refund_owed', amountCents, now });
     // The timeline promises nothing that a manager may yet close unpaid.
-    if (alreadyBack) await changePayment(tx, payment, { attention: 'disputed' });
-    else if (moved)
-      await addEvent(tx, moved.order, { kind: made ? 'refund_paid' : 'refund_owed', amountCents, now });
+    await changePayment(tx, payment, { attention: 'disputed' });
+    if (leftCents <= 0) return;
+    // The part that has not gone back goes to the card as a refund of its own.
+    await changeRefund(tx, refundId, { amountCents: amountCents - leftCents });
+    await refund(tx, moved.order, { cents: leftCents, reason, now });
   });
 }
+
+/** A bank can turn a refund down days after the gateway made it, and then it is owed again. */
+export const recheckRefund = (deps: Deps, refundId: string) =>
+  sendRefund(deps, refundId, ['pending', 'refunded']);
 
 /** Asks the gateway now, so that the reply shows the refund made. If it is slow or down, the jobs finish the work. */
 export async function sendRefundsOf(deps: Deps, orderId: string) {

@@ -7,7 +7,7 @@ import { advanceRefund } from './advance';
 
 /** A refund whose payment is flagged as disputed stays as it is until a manager has reviewed that. */
 async function settle(tx: Db, id: string, state: 'paid_by_hand' | 'charged_back', now: number) {
-  const settled = await advanceRefund(tx, id, 'owed', state, now);
+  const settled = await advanceRefund(tx, id, ['owed'], state, now);
   if (!settled || (await readPayment(tx, settled.order.id)).attention === 'disputed')
     throw new Refusal('wrong_state');
   return settled;

@@ -67,17 +67,23 @@ export async function reserveStock(
 /** Removes an order's reservations and returns them. The caller holds the order's lock. */
 async function takeReservations(tx: Tx, orderId: string) {
   const held = await tx.selectFrom('reservations').selectAll().where('orderId', '=', orderId).execute();
-  if (held.length === 0) return { held, onHand: () => 0 };
+  if (held.length === 0) return { held, onHand: () => 0, unreserved: () => 0 };
   const rows = new Map(
     (
       await lockStock(
         tx,
         held.map(({ productId }) => productId),
       )
-    ).map((row) => [placeKey(row), row.onHand]),
+    ).map((row) => [placeKey(row), row]),
   );
   await tx.deleteFrom('reservations').where('orderId', '=', orderId).execute();
-  return { held, onHand: (place: Reservation) => rows.get(placeKey(place)) ?? 0 };
+  const at = (place: Reservation) => rows.get(placeKey(place)) ?? { onHand: 0, reserved: 0 };
+  return {
+    held,
+    onHand: (place: Reservation) => at(place).onHand,
+    /** Below 0 where a count found fewer units than are reserved. */
+    unreserved: (place: Reservation) => at(place).onHand - at(place).reserved,
+  };
 }
 
 /** Ends a reservation. Goods that leave take the count no lower than 0, since a count may already lack them. */
@@ -106,13 +112,15 @@ export async function releaseUnits(
   { missing, branchId, leadBranchId }: { missing: boolean; branchId?: string | null; leadBranchId: string },
   cause: OrderCause,
 ) {
-  const { held, onHand } = await takeReservations(tx, cause.orderId);
+  const { held, unreserved } = await takeReservations(tx, cause.orderId);
   const movements: Movement[] = [];
   let left = line.qty;
   const turn = (at: Reservation) => (at.branchId === branchId ? -1 : Number(at.branchId === leadBranchId));
   for (const reservation of held.toSorted((a, b) => turn(a) - turn(b))) {
     const qty = reservation.lineId === line.id ? Math.min(left, reservation.qty) : 0;
-    movements.push(ending({ ...reservation, qty }, missing ? 'missing' : 'release', onHand(reservation)));
+    // Missing units that a count has already left out do not come off again.
+    const counted = Math.max(0, qty + unreserved(reservation));
+    movements.push(ending({ ...reservation, qty }, missing ? 'missing' : 'release', counted));
     reservation.qty -= qty;
     left -= qty;
   }

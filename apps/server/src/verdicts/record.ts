@@ -1,4 +1,4 @@
-import { keepCard } from '../cards';
+import { keepCard, promiseToKeepCard } from '../cards';
 import { notifyState } from '../notifications';
 import { addEvent, changeOrder, lockOrder, type OrderRecord, readLines } from '../orders';
 import {
@@ -125,11 +125,12 @@ export async function recordVerdict(
     const order = await lockOrder(tx, orderId);
     const payment = await readPayment(tx, orderId);
     const source: PaymentSource | null = JSON.parse(payment.source ?? 'null');
-    await apply(tx, order, payment, charge, deps.clock.now());
-    return {
-      order,
-      cardToKeep: order.state === 'paid' && source?.method === 'card' && source.keep && source.token,
-    };
+    const now = deps.clock.now();
+    await apply(tx, order, payment, charge, now);
+    const cardToKeep =
+      charge.status === 'approved' && source?.method === 'card' && source.keep && source.token;
+    if (cardToKeep) await promiseToKeepCard(tx, order.customerId, cardToKeep, now);
+    return { order, cardToKeep };
   });
   if (cardToKeep) await deps.waitBriefly(keepCard(deps, order.customerId, cardToKeep), 1500);
   return order;

@@ -97,7 +97,9 @@ export function CancelOrder({ order }: { order: AdminOrder }) {
             <Checkbox label={t('restock')} {...form.getInputProps('restock', { type: 'checkbox' })} />
           )}
           <Text fw={600}>
-            {t('cancelAsk', { amount: formatPesos(order.paidCents - order.refundedCents) })}
+            {t('cancelAsk', {
+              amount: formatPesos(order.paidCents - order.refundedCents - order.chargedBackCents),
+            })}
           </Text>
         </>
       )}

@@ -7,7 +7,6 @@ import { useStoreInfo } from '@/api/store-info';
 import { NotificationsRow } from '@/features/notifications/notifications-row';
 import { useAppDispatch, useAppSelector, useUser } from '@/state/hooks';
 import { languageChosen } from '@/state/preferences';
-import { signOut } from '@/state/session';
 import { Button } from '@/ui/button';
 import { Card, Section } from '@/ui/layout';
 import { ChoiceRow, ListRow, RowGroup } from '@/ui/rows';
@@ -15,10 +14,10 @@ import { Content, Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { ContactSheet, NameSheet, PasswordSheet } from './profile-sheets';
+import { SignOutButton } from './sign-out-button';
 
 export function AccountScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const user = useUser();
   const sends = useStoreInfo()?.sends;
   return (
@@ -69,14 +68,7 @@ export function AccountScreen() {
             )}
           </RowGroup>
         </Section>
-        {user && (
-          <Button
-            kind="outlined"
-            icon="logout"
-            label={t('account.signOut')}
-            onPress={() => dispatch(signOut())}
-          />
-        )}
+        {user && <SignOutButton />}
       </Content>
     </Screen>
   );

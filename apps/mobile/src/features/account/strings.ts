@@ -14,6 +14,7 @@ export const es = {
   language: 'Idioma',
   deviceLanguage: 'El del equipo',
   signOut: 'Cerrar sesión',
+  signOutWhilePaying: 'Aún puede cobrarse. Si cierras sesión, revisa tus pedidos antes de volver a pagar.',
   addresses: {
     title: 'Direcciones',
     add: 'Agregar dirección',
@@ -81,6 +82,7 @@ export const en: typeof es = {
   language: 'Language',
   deviceLanguage: 'Same as the device',
   signOut: 'Sign out',
+  signOutWhilePaying: 'It may still be charged. If you sign out, check your orders before you pay again.',
   addresses: {
     title: 'Addresses',
     add: 'Add an address',

@@ -5,13 +5,15 @@ import { signIn } from '@/state/session';
 import { fakeServer, noSignal, refusal, timedOut } from '@/testing/fake-server';
 import { renderScreens, startStore } from '@/testing/render';
 import { anOrder, aProduct, aSession } from '@/testing/samples';
-import { lookUpOrder, pendingOrder, placeOrder, sendOrder } from './pending-order';
+import { lookUpOrder, pendingOrder, placeOrder, sendOrder, setOrderAside } from './pending-order';
 import { PendingPayment } from './pending-payment';
 
 const body = {
   lines: [{ productId: 'hammer', qty: 2, unitPriceCents: 18_900 }],
   ...{ totalCents: 37_800, fulfilment: 'pickup', branchId: 'centro', payment: 'card', cardToken: 'tok' },
 };
+const line = { id: 'l1', sku: 'M', name: 'Martillo', unit: 'Pieza', imageUrl: '/m.svg', refundedQty: 0 };
+const bought = anOrder({ lines: [{ ...line, ...body.lines[0] }] });
 const pendingIn = (store) => pendingOrder.select(store.getState());
 
 async function paying(answer) {
@@ -37,7 +39,7 @@ test('after a lost reply and a restart the order is found, once, and nothing is 
   const store = await startStore();
   const sent = pendingIn(store);
   store.dispatch(productsAdded([{ product: aProduct(), qty: 3 }]));
-  const calls = fakeServer({ [`GET /api/order-keys/${sent.key}`]: anOrder() });
+  const calls = fakeServer({ [`GET /api/order-keys/${sent.key}`]: bought });
 
   await Promise.all([store.dispatch(lookUpOrder(sent)), store.dispatch(lookUpOrder(sent))]);
 
@@ -49,13 +51,32 @@ test('after a lost reply and a restart the order is found, once, and nothing is 
 test('an order that never arrived is resent under the same key', async () => {
   const { store } = await paying(noSignal);
   const sent = pendingIn(store);
-  const calls = fakeServer({ 'POST /api/orders': anOrder() });
+  const calls = fakeServer({ 'POST /api/orders': bought });
 
   expect(await store.dispatch(lookUpOrder(sent))).toEqual({ kind: 'notReceived' });
   await store.dispatch(sendOrder(sent));
 
   expect(calls[1].headers['idempotency-key']).toBe(sent.key);
   expect(store.getState().cart).toEqual([]);
+});
+
+test('an order that arrives after the customer went back is shown, not paid for again', async () => {
+  const { store } = await paying(timedOut);
+  const { key } = pendingIn(store);
+  await store.dispatch(setOrderAside(pendingIn(store)));
+  const calls = fakeServer({
+    'POST /api/orders': refusal(422, 'key_reused'),
+    [`GET /api/order-keys/${key}`]: bought,
+  });
+
+  const outcome = await store.dispatch(placeOrder({ ...body, cardToken: 'another' }));
+
+  expect(calls[0].headers['idempotency-key']).toBe(key);
+  expect(outcome).toEqual({ kind: 'placed', order: bought });
+  expect(store.getState().cart).toEqual([]);
+  const later = fakeServer({ 'POST /api/orders': bought });
+  await store.dispatch(placeOrder(body));
+  expect(later[0].headers['idempotency-key']).not.toBe(key);
 });
 
 test.each([

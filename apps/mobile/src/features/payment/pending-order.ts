@@ -6,6 +6,7 @@ import {
   orderRequest,
   paymentDecline,
 } from '@ferreteria/contract';
+import { minuteMs } from '@ferreteria/domain';
 import { getRandomBytes } from 'expo-crypto';
 import { z } from 'zod';
 import { privateCache } from '@/api/caches';
@@ -21,6 +22,11 @@ export type PendingOrder = z.infer<typeof pending>;
 
 /** On the device from before an order is sent until the server has given a definite answer. */
 export const pendingOrder = privateValue('pendingOrder', pending);
+
+/** The key of an order that the server did not have when the customer went back, but that may still arrive. */
+const spareKey = privateValue('spareOrderKey', z.object({ key: z.string(), until: z.number() }));
+/** Longer than a request can wait inside the server. */
+const spareKeyLifeMs = 10 * minuteMs;
 
 export type Settled =
   | { kind: 'placed'; order: Order }
@@ -53,15 +59,16 @@ function outcomeOfFailure(error: unknown): Outcome {
 
 /** Acts on an answer once, however many times it is heard. */
 const record =
-  ({ key, body }: PendingOrder, outcome: Outcome) =>
+  ({ key }: PendingOrder, outcome: Outcome) =>
   (dispatch: AppDispatch, getState: () => AppState) => {
     if (!isSettled(outcome) || pendingOrder.select(getState())?.key !== key) return outcome;
     if (outcome.kind === 'placed') {
       dispatch(orderHeard(outcome.order));
       dispatch(privateCache.util.invalidateTags(['Order', 'Card']));
-      dispatch(linesBought(body.lines));
+      dispatch(linesBought(outcome.order.lines));
     }
-    // Were this write lost, the next start would hear the same answer again.
+    // Were these writes lost, the next start would hear the same answer again.
+    if (outcome.kind !== 'refused') dispatch(spareKey.save(null)).catch(() => {});
     dispatch(pendingOrder.save(null)).catch(() => {});
     return outcome;
   };
@@ -69,11 +76,22 @@ const record =
 /** Sends the same key and body, so that the server places and charges it at most once. */
 export const sendOrder = (sent: PendingOrder) => async (dispatch: AppDispatch) => {
   const call = request(api.placeOrder, { headers: { 'idempotency-key': sent.key }, body: sent.body });
-  return dispatch(record(sent, await call.then(outcomeOf, outcomeOfFailure)));
+  const outcome = await call.then(outcomeOf, outcomeOfFailure);
+  const overtaken = outcome.kind === 'refused' && outcome.problem.code === 'key_reused';
+  return overtaken ? dispatch(lookUpOrder(sent)) : dispatch(record(sent, outcome));
 };
 
-export const placeOrder = (body: OrderRequest) => async (dispatch: AppDispatch) => {
-  const key = Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+/** Returns to Checkout. The next order takes this one's key, so that at most one of the two is charged. */
+export const setOrderAside = (sent: PendingOrder) => async (dispatch: AppDispatch) => {
+  await dispatch(spareKey.save({ key: sent.key, until: Date.now() + spareKeyLifeMs }));
+  await dispatch(pendingOrder.save(null));
+};
+
+const newKey = () => Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+export const placeOrder = (body: OrderRequest) => async (dispatch: AppDispatch, getState: () => AppState) => {
+  const spare = spareKey.select(getState());
+  const key = spare && Date.now() < spare.until ? spare.key : newKey();
   const sent = pending.parse({ key, body });
   try {
     await dispatch(pendingOrder.save(sent));

@@ -14,9 +14,9 @@ import {
   lookUpOrder,
   type Outcome,
   type PendingOrder,
-  pendingOrder,
   type Settled,
   sendOrder,
+  setOrderAside,
   type Unsettled,
 } from './pending-order';
 import { useOutcome } from './use-outcome';
@@ -44,7 +44,7 @@ export function PendingPayment({ sent, startedAt, onSettled }: Props) {
   const cancel = useAction((id: string) => request(api.cancelOrder, { params: { id } }).then(lookUp));
   const discard = useAction(async () => {
     const outcome = await dispatch(lookUpOrder(sent));
-    if (outcome.kind === 'notReceived') await dispatch(pendingOrder.save(null));
+    if (outcome.kind === 'notReceived') await dispatch(setOrderAside(sent));
     else hear(outcome);
   });
 

@@ -14,13 +14,16 @@ function verified(stripe: Stripe, secret: string, body: Buffer, signature: strin
 async function intentOf(stripe: Stripe, { data: { object: subject } }: Stripe.Event) {
   if (!('object' in subject)) return null;
   if (subject.object === 'payment_intent') return subject;
-  const reference = subject.object === 'dispute' && idOf(subject.payment_intent);
+  const reference =
+    (subject.object === 'dispute' || subject.object === 'refund') && idOf(subject.payment_intent);
   return reference ? stripe.paymentIntents.retrieve(reference) : null;
 }
 
 /** Events come late, twice and out of order, so one only names the charge to read again. */
 export async function readWebhook(stripe: Stripe, secret: string, body: Buffer, signature: string) {
-  const intent = await intentOf(stripe, verified(stripe, secret, body, signature));
+  const event = verified(stripe, secret, body, signature);
+  const intent = await intentOf(stripe, event);
+  const refundId = event.type === 'refund.failed' ? event.data.object.metadata?.refundId : undefined;
   const attemptId = intent?.metadata.attemptId;
-  return intent && attemptId ? { attemptId, reference: intent.id } : null;
+  return intent && attemptId ? { attemptId, reference: intent.id, refundId } : null;
 }

@@ -8,8 +8,7 @@ type FakeRefund = Pick<Stripe.Refund, 'id' | 'amount' | 'payment_intent' | 'stat
 
 const keys = { secretKey: 'sk_test_fake', publishableKey: 'pk_test_fake', webhookSecret: 'whsec_fake' };
 
-function refundRoutes(intentOf: (id?: string) => FakeIntent): Routes {
-  const refunds: FakeRefund[] = [];
+function refundRoutes(refunds: FakeRefund[], intentOf: (id?: string) => FakeIntent): Routes {
   return {
     'GET /v1/refunds': {
       takes: ['payment_intent', 'limit', 'starting_after'],
@@ -59,7 +58,12 @@ function webhook(type: Stripe.Event.Type, object: object) {
 export async function startFakeStripe(clock: Clock = Date) {
   const cards = fakeCards();
   const { routes, intentOf, all } = fakeIntents(clock, cards.usable);
-  const wire = await serveStripe(keys.secretKey, { ...cards.routes, ...routes, ...refundRoutes(intentOf) });
+  const refunds: FakeRefund[] = [];
+  const wire = await serveStripe(keys.secretKey, {
+    ...cards.routes,
+    ...routes,
+    ...refundRoutes(refunds, intentOf),
+  });
 
   const outside = (type: Stripe.Event.Type, change: (intent: FakeIntent) => void) => (reference: string) => {
     const intent = intentOf(reference);
@@ -91,6 +95,14 @@ export async function startFakeStripe(clock: Clock = Date) {
     giveUpOnVoucher: outside('payment_intent.payment_failed', (intent) =>
       fail(intent, { code: 'payment_intent_payment_attempt_expired' }),
     ),
+    /** The bank sends the payment's latest refund back. */
+    failRefund(reference: string) {
+      const refund = refunds.findLast(({ payment_intent }) => payment_intent === reference);
+      if (refund?.status !== 'succeeded') throw new Error('There is no refund to fail');
+      refund.status = 'failed';
+      intentOf(reference).refundedCents -= refund.amount;
+      return webhook('refund.failed', { object: 'refund', ...refund });
+    },
     dispute(reference: string) {
       intentOf(reference).disputed = true;
       return webhook('charge.dispute.created', {

@@ -42,7 +42,9 @@ function filterOf(
 }
 
 export function registerBrowsing({ app, route }: Http, catalog: Catalog) {
-  app.addHook('onListen', () => catalog.shelf().index());
+  app.addHook('onListen', async () => {
+    await catalog.shelf().index();
+  });
 
   /** The first `limit` matches at least, in order; `withRest`, all the others after them. */
   async function find(query: Partial<Query>, limit: number, withRest = false) {

@@ -8,6 +8,14 @@ import { enqueue, openPlatform, readConfig, readSnapshot, recordChange, saveFile
 
 const chore = { kind: 'chore', payload: z.object({ n: z.int() }) };
 
+test('a server that starts, answers a search and stops logs no warning or error', async () => {
+  const store = await openStore();
+  await store.guest.call(api.listProducts, { query: { q: 'martillo' } });
+  await store.stop();
+
+  expect(store.logs.map((line) => JSON.parse(line)).filter(({ level }) => level >= 40)).toEqual([]);
+});
+
 test('a job runs once although two servers look for it', async () => {
   const store = await openStore();
   const other = await store.startServer();

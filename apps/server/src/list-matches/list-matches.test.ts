@@ -161,6 +161,19 @@ test('a pasted list becomes products and quantities', async () => {
   expect(lines[7]).toMatchObject({ text: '150 pijas', askedQty: 150, candidates: [{ packSize: 100 }] });
 });
 
+test.each([
+  ['1 litro de sellador', ['Sellador, 50 ml', 'Sellador en lata, 500 ml', 'Sellador en cubeta, 19 l'], 2],
+  ['3 kg de resanador', ['Resanador, 100 g', 'Resanador en bolsa, 1 kg', 'Resanador en saco, 40 kg'], 3],
+  ['60 m de piola', ['Piola, 5 m', 'Piola en madeja, 30 m', 'Piola en carrete, 500 m'], 2],
+])('"%s" comes in the size that needs few packs and wastes little', async (text, names, qty) => {
+  const store = await openStore();
+  for (const name of names) await store.stock({ name });
+
+  const { lines } = await store.guest.call(api.matchList, { body: { text } });
+
+  expect([lines[0].qty, lines[0].candidates[0].name]).toEqual([qty, names[1]]);
+});
+
 test('200 lines are matched without a query, and 201 are refused', async () => {
   const store = await openStore();
   const send = (count: number) =>

@@ -1,5 +1,5 @@
 import { quantityOf } from './packs';
-import { type Ask, asksOf } from './quantities';
+import { type Ask, asksOf, isMeasured } from './quantities';
 
 type Product = { name: string; unit: string; categoryId: string };
 type Search<P> = (
@@ -19,6 +19,16 @@ function firstBorneOut<P>(asks: readonly Ask[], search: Search<P>) {
   return tried;
 }
 
+/** For 20 m of cable, the metre beats a roll of 100; for a litre of cement, two cans beat twenty tubes. */
+function bestSizedAt(candidates: readonly ({ product: Product } & ReturnType<typeof quantityOf>)[]) {
+  const [first] = candidates;
+  const fitting = candidates.filter(
+    ({ product, wastes }) => !wastes && (first?.isGuess || product.categoryId === first?.product.categoryId),
+  );
+  const fewest = Math.min(...fitting.map(({ qty }) => qty));
+  return candidates.findIndex((candidate) => fitting.includes(candidate) && candidate.qty <= 2 * fewest);
+}
+
 export function matchLine<P extends Product>(words: string, search: Search<P>) {
   const asks = asksOf(words);
   const found = firstBorneOut(asks, search);
@@ -26,14 +36,8 @@ export function matchLine<P extends Product>(words: string, search: Search<P>) {
   const { ask, products, approximate, incidental } = found;
   const candidates = products.map((product) => ({ product, ...quantityOf(product, ask) }));
 
-  // For 20 m of cable, the same cable by the metre is a better first offer than a roll of 100.
-  if (ask.amount.unit === 'm' || ask.amount.unit === 'kg') {
-    const fitting = candidates.findIndex(
-      ({ product, wastes }) =>
-        !wastes && (candidates[0]?.isGuess || product.categoryId === products[0]?.categoryId),
-    );
-    if (fitting > 0) candidates.unshift(...candidates.splice(fitting, 1));
-  }
+  const fitting = isMeasured(ask.amount) ? bestSizedAt(candidates) : 0;
+  if (fitting > 0) candidates.unshift(...candidates.splice(fitting, 1));
   const [first] = candidates;
   return {
     query: ask.query,

@@ -54,7 +54,12 @@ export const page = queryInt(1, 100_000).default(1);
 
 export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
-  z.object({ items: z.array(item), total: z.int() });
+  z.object({
+    items: z.array(item),
+    total: z
+      .int()
+      .describe('Exact under 5,000; a longer list may be counted only about that far past this page'),
+  });
 
 type Issue = { code?: string; origin?: string; message?: string; path: readonly PropertyKey[] };
 

@@ -14,6 +14,7 @@ export const useGeneralWords = defineWords({
   loading: ['Cargando', 'Loading'],
   nothing: ['Nada por aquí.', 'Nothing here.'],
   rows: ['{total} en total', '{total} in all'],
+  rowsOrMore: ['{total} o más', '{total} or more'],
   previous: ['Página anterior', 'Previous page'],
   next: ['Página siguiente', 'Next page'],
   actions: ['Acciones', 'Actions'],

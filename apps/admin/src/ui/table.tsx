@@ -1,4 +1,4 @@
-import { rowsPerPage } from '@ferreteria/contract/admin';
+import { countLimit, rowsPerPage } from '@ferreteria/contract/admin';
 import { Anchor, Badge, Group, Pagination, Paper, Table, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -63,7 +63,9 @@ export function ListTable<Row>({
           {(total > rowsPerPage || filters.page(pageName) > 1) && (
             <Group justify="space-between" p="xs">
               <Text size="sm" c="dimmed">
-                {general('rows', { total: total.toLocaleString('en-US') })}
+                {general(total === countLimit(filters.page(pageName)) ? 'rowsOrMore' : 'rows', {
+                  total: total.toLocaleString('en-US'),
+                })}
               </Text>
               <Pagination
                 total={Math.ceil(total / rowsPerPage)}

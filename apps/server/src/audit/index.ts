@@ -1,6 +1,5 @@
-import { adminApi, rowsPerPage } from '@ferreteria/contract/admin';
+import { adminApi, countLimit, rowsPerPage } from '@ferreteria/contract/admin';
 import { fold } from '@ferreteria/domain';
-import { sql } from 'kysely';
 import { type Db, type Http, holdsWords, isoTime, type Platform, readPage } from '../platform';
 
 type Entry = {
@@ -41,11 +40,12 @@ export async function audit(db: Db, { by, action, subject, before = {}, after = 
 
 async function readEntries(db: Db, { q, page }: { q?: string; page: number }) {
   const newestFirst = db.selectFrom('audit').orderBy('id', 'desc');
-  if (!q) return readPage(newestFirst.selectAll(), page);
+  if (!q) return readPage(db, newestFirst.selectAll(), page);
   // A search reads the whole log, so one pass gives both the page and the count.
   const matches = await newestFirst
     .select('id')
-    .where(holdsWords(sql.ref('searchText'), q))
+    .where(holdsWords(db, 'searchText', q))
+    .limit(countLimit(page))
     .execute();
   const ids = matches.slice((page - 1) * rowsPerPage, page * rowsPerPage).map(({ id }) => id);
   const rows = ids.length > 0 ? await newestFirst.selectAll().where('id', 'in', ids).execute() : [];

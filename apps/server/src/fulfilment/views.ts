@@ -1,7 +1,6 @@
 import type { Parsed } from '@ferreteria/contract';
 import type { AdminOrder, adminApi, OrderFlag, OrderRow } from '@ferreteria/contract/admin';
 import { dayMs, type OrderState, parsePhone } from '@ferreteria/domain';
-import { sql } from 'kysely';
 import { type OrderRecord, orderNumber, presentOrder, serialOfNumber, wasNotDeclined } from '../orders';
 import { readChargedBackCents } from '../payments';
 import { type Db, found, holdsWords, isoTime, type Platform, readPage, type StaffCaller } from '../platform';
@@ -87,12 +86,12 @@ export async function listOrders(
     orders = orders.where((eb) =>
       eb.or([
         eb('serial', '=', number ? serialOfNumber(number) : -1),
-        holdsWords(sql.ref('searchText'), parsePhone(q) ?? q),
+        holdsWords(db, 'searchText', parsePhone(q) ?? q),
       ]),
     );
   }
   // An index answers most filters by itself, and whole rows are read for the page alone.
-  const { rows: onPage, total } = await readPage(orders.clearSelect().select('serial'), page);
+  const { rows: onPage, total } = await readPage(db, orders.clearSelect().select('serial'), page);
   const serials = onPage.map(({ serial }) => serial);
   const rows =
     serials.length > 0

@@ -101,7 +101,7 @@ export function registerInventory({ route }: Http, { db, clock }: Platform) {
       .select('staff.name as staffName')
       .where('productId', '=', params.id)
       .orderBy('movement.id', 'desc');
-    const { rows, total } = await readPage(movements, query.page);
+    const { rows, total } = await readPage(db, movements, query.page);
     return { total, items: rows.map((row) => ({ ...row, at: isoTime(row.at) })) };
   });
 

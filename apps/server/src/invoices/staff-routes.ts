@@ -85,6 +85,7 @@ export function registerStaffRoutes({ route }: Http, { db, clock }: Platform) {
     };
     const direction = view === 'issued' ? 'desc' : 'asc';
     const { rows, total } = await readPage(
+      db,
       views[view].orderBy('dueAt', direction).orderBy('orderId', direction),
       page,
     );

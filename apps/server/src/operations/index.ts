@@ -45,6 +45,7 @@ export async function registerOperations({ route, app }: Http, { db, clock, jobs
 
   route(adminApi.listStuckJobs, async ({ query }) => {
     const { rows, total } = await readPage(
+      db,
       stuckJobs.selectAll().orderBy('createdAt').orderBy('id'),
       query.page,
     );

@@ -36,7 +36,7 @@ export function registerOrders({ route, app }: Http, { db, changes }: Platform) 
       .where('customerId', '=', customer.id)
       .where(wasNotDeclined)
       .orderBy('serial', 'desc');
-    const { rows, total } = await readPage(own, query.page, ordersPerPage);
+    const { rows, total } = await readPage(db, own, query.page, ordersPerPage);
     return { total, items: await presentOrders(db, rows) };
   });
 

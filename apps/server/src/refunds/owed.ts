@@ -28,7 +28,7 @@ export function registerOwedRefunds(
       .where('refunds.state', '=', 'owed')
       .where((eb) => eb.or([eb('attention', 'is', null), eb('attention', '!=', 'disputed')]))
       .orderBy('refunds.createdAt');
-    const { rows, total } = await readPage(owed, query.page);
+    const { rows, total } = await readPage(db, owed, query.page);
     return {
       total,
       items: rows.map((row) => ({ ...row, number: orderNumber(row), createdAt: isoTime(row.createdAt) })),

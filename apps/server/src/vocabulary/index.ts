@@ -28,12 +28,13 @@ export function registerVocabulary({ route, app }: Http, deps: Platform & { cata
       .orderBy('count', 'desc')
       .orderBy('lastAt', 'desc')
       .orderBy('phrase');
-    const { rows, total } = await readPage(all, query.page);
+    const { rows, total } = await readPage(db, all, query.page);
     return { total, items: rows.map((row) => ({ ...row, lastAt: isoTime(row.lastAt) })) };
   });
 
   route(adminApi.listSynonyms, async ({ query }) => {
     const { rows, total } = await readPage(
+      db,
       db.selectFrom('synonyms').selectAll().orderBy('phrase').orderBy('id'),
       query.page,
     );

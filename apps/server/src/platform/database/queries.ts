@@ -1,6 +1,7 @@
-import { rowsPerPage } from '@ferreteria/contract/admin';
+import { countLimit, rowsPerPage } from '@ferreteria/contract/admin';
 import { fold } from '@ferreteria/domain';
 import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { type Db, isMysql } from './connect';
 
 /** SQLite has no booleans. */
 export type Flag = 0 | 1;
@@ -12,30 +13,29 @@ export function* batchesOf<T>(rows: readonly T[], size = 500): Generator<T[]> {
 }
 
 /** Whether a column that was stored through `fold` holds every typed word. */
-export function holdsWords(column: Expression<string | null>, typed: string): Expression<SqlBool> {
+export function holdsWords(db: Db, column: string, typed: string): Expression<SqlBool> {
+  // MySQL looks through bytes faster than through characters.
+  const text = isMysql(db) ? sql`cast(${sql.ref(column)} as binary)` : sql.ref(column);
   const conditions = fold(typed)
     .split(' ')
-    .map((word) => sql`${column} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
+    .map((word) => sql`instr(${text}, ${word}) > 0`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** One page of an ordered query, and how many rows it has in all. */
+/** One page of an ordered query, and how many rows it has, up to `countLimit`. */
 export async function readPage<Schema, From extends keyof Schema, Row>(
+  db: Db,
   query: SelectQueryBuilder<Schema, From, Row>,
   page: number,
   size = rowsPerPage,
 ) {
+  const toCount = query.clearSelect().clearOrderBy().select(sql`1`.as('one')).limit(countLimit(page));
   const [rows, counted] = await Promise.all([
     query
       .limit(size)
       .offset((page - 1) * size)
       .execute(),
-    query
-      .clearSelect()
-      .clearOrderBy()
-      .select(sql<number>`count(*)`.as('total'))
-      .$castTo<{ total: number }>()
-      .executeTakeFirstOrThrow(),
+    db.selectFrom(toCount.as('counted')).select(sql<number>`count(*)`.as('total')).executeTakeFirstOrThrow(),
   ]);
   return { rows, total: counted.total };
 }

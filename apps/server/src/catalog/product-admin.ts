@@ -85,15 +85,15 @@ export function registerProductAdmin(
   route(adminApi.listAllProducts, ({ query: { q = '', category, sale, page } }) => {
     const shelf = catalog.shelf();
     const words = fold(q).split(' ').filter(Boolean);
-    const offSale = [...shelf.products.values()].filter(
-      ({ active, categoryId }) =>
-        !active &&
-        (!category || [categoryId, shelf.categories().get(categoryId)?.parentId].includes(category)),
-    );
-    const matches = [
-      ...(sale === 'off' ? [] : shelf.onSale(category, 'name')),
-      ...(sale === 'on' ? [] : offSale.sort(orderings.name)),
-    ].filter((product) => words.every((word) => product.foldedText.includes(word)));
+    const hasWords = ({ foldedText }: { foldedText: string }) =>
+      words.every((word) => foldedText.includes(word));
+    const inCategory = (id: string) =>
+      !category || [id, shelf.categories().get(id)?.parentId].includes(category);
+    const offSale = [];
+    for (const product of sale === 'on' ? [] : shelf.products.values())
+      if (!product.active && inCategory(product.categoryId) && hasWords(product)) offSale.push(product);
+    const onSale = sale === 'off' ? [] : shelf.onSale(category, 'name');
+    const matches = (q ? onSale.filter(hasWords) : onSale).concat(offSale.sort(orderings.name));
     return { total: matches.length, items: matches.slice((page - 1) * rowsPerPage, page * rowsPerPage) };
   });
 

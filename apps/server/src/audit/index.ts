@@ -41,7 +41,7 @@ export async function audit(db: Db, { by, action, subject, before = {}, after = 
 async function readEntries(db: Db, { q, page }: { q?: string; page: number }) {
   const newestFirst = db.selectFrom('audit').orderBy('id', 'desc');
   if (!q) return readPage(db, newestFirst.selectAll(), page);
-  // A search reads the whole log, so one pass gives both the page and the count.
+  // A search may read the whole log, so one pass gives both the page and the count.
   const matches = await newestFirst
     .select('id')
     .where(holdsWords(db, 'searchText', q))

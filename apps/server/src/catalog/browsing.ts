@@ -28,11 +28,7 @@ function filterOf(
   { q, category, brand, minPriceCents, maxPriceCents, branch, inStock }: Partial<Query>,
 ) {
   const tests: ((product: Listed) => boolean)[] = [];
-  if (q && category)
-    tests.push(
-      ({ categoryId }) =>
-        categoryId === category || shelf.categories().get(categoryId)?.parentId === category,
-    );
+  if (q && category) tests.push((product) => shelf.isIn(product, category));
   if (brand) tests.push((product) => product.brand === brand);
   if (minPriceCents) tests.push(({ priceCents }) => priceCents >= minPriceCents);
   if (maxPriceCents) tests.push(({ priceCents }) => priceCents <= maxPriceCents);

@@ -87,11 +87,10 @@ export function registerProductAdmin(
     const words = fold(q).split(' ').filter(Boolean);
     const hasWords = ({ foldedText }: { foldedText: string }) =>
       words.every((word) => foldedText.includes(word));
-    const inCategory = (id: string) =>
-      !category || [id, shelf.categories().get(id)?.parentId].includes(category);
     const offSale = [];
     for (const product of sale === 'on' ? [] : shelf.products.values())
-      if (!product.active && inCategory(product.categoryId) && hasWords(product)) offSale.push(product);
+      if (!product.active && (!category || shelf.isIn(product, category)) && hasWords(product))
+        offSale.push(product);
     const onSale = sale === 'off' ? [] : shelf.onSale(category, 'name');
     const matches = (q ? onSale.filter(hasWords) : onSale).concat(offSale.sort(orderings.name));
     return { total: matches.length, items: matches.slice((page - 1) * rowsPerPage, page * rowsPerPage) };

@@ -107,6 +107,9 @@ export async function loadShelf(db: Db) {
     },
     onSale,
     categories: () => categories,
+    /** Whether a product, on sale or not, is in that category or one of its subcategories. */
+    isIn: ({ categoryId }: Listed, wanted: string) =>
+      categoryId === wanted || categories.get(categoryId)?.parentId === wanted,
     /** The categories that have something on sale. */
     menu() {
       arranged ??= arrange();

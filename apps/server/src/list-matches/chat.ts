@@ -1,4 +1,5 @@
 import { numberWords, plainText, units } from '../search';
+import { isMeasure } from './quantities';
 
 const date = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?`;
 const time = String.raw`\d{1,2}:\d{2}(?::\d{2})?(?: ?[ap]\.? ?m\.?)?`;
@@ -35,7 +36,7 @@ const talk = /^(?:ahi|aqui|cuanto|cuando|donde|a que|que|quedo|paso|voy|me|nos|l
 const notice = /^<.*>$|\b(?:multimedia|imagen|audio|sticker|video) omitid[oa]|elimin\w+ este mensaje/;
 
 const count = `(?:\\d+|una?|${[...numberWords.keys()].join('|')})`;
-const sizeUnits = [...units].filter(([, unit]) => !['m', 'kg', 'l'].includes(unit)).map(([word]) => word);
+const sizeUnits = [...units].filter(([, unit]) => !isMeasure(unit)).map(([word]) => word);
 const nextItem = new RegExp(
   `(?:[,;] ?(?<!\\d,(?=\\d))(?:y )?|(?<!(?:ei|e|u)nta) y )(?=${count} (?!(?:${sizeUnits.join('|')}|x|y|cuartos?|octavos?)\\b)[a-z]+(?:\\b(?<!\\b(?:m|kg|l|metros?|kilos?|litros?))| (?!y )[a-z]))`,
 );

@@ -1,5 +1,5 @@
 import { quantityOf } from './packs';
-import { type Ask, asksOf, isMeasured } from './quantities';
+import { type Ask, asksOf, isMeasure } from './quantities';
 
 type Product = { name: string; unit: string; categoryId: string };
 type Search<P> = (
@@ -36,7 +36,7 @@ export function matchLine<P extends Product>(words: string, search: Search<P>) {
   const { ask, products, approximate, incidental } = found;
   const candidates = products.map((product) => ({ product, ...quantityOf(product, ask) }));
 
-  const fitting = isMeasured(ask.amount) ? bestSizedAt(candidates) : 0;
+  const fitting = isMeasure(ask.amount.unit) ? bestSizedAt(candidates) : 0;
   if (fitting > 0) candidates.unshift(...candidates.splice(fitting, 1));
   const [first] = candidates;
   return {

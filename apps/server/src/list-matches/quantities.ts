@@ -7,7 +7,7 @@ export type Ask = { query: string; amount: Amount };
 
 const one: Amount = { value: 1, unit: 'piece' };
 const measures = ['m', 'kg', 'l'] as const;
-export const isMeasured = ({ unit }: Amount) => measures.some((measure) => measure === unit);
+export const isMeasure = (unit: string) => measures.some((measure) => measure === unit);
 const spellingsOf = (...wanted: string[]) =>
   [...units].flatMap(([word, unit]) => (wanted.includes(unit) ? word : [])).join('|');
 

@@ -42,7 +42,7 @@ test("a column's other cells settle an ambiguous price, or leave it an error", (
   expect(prices('1,299', '12.50', '12,50')).toEqual(['ambiguous_number', 1250, 1250]);
 });
 
-test('a price as any locale writes it is read to the cent', () => {
+test('a price written the Mexican, German, French or Swiss way is read to the cent', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 1e9 }),

@@ -1,7 +1,6 @@
 import type { Language } from '@ferreteria/contract';
 
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { prefersEnglish } from '@/device/language';
 import * as account from '@/features/account/strings';
 import * as auth from '@/features/auth/strings';
@@ -51,7 +50,7 @@ export function deviceLanguage(): Language {
   return prefersEnglish() ? 'en' : 'es';
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   resources: { es: stringsIn('es'), en: stringsIn('en') },
   lng: deviceLanguage(),
   fallbackLng: 'es',
